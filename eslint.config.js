@@ -1,0 +1,73 @@
+import js from '@eslint/js';
+import angular from 'angular-eslint';
+import { defineConfig } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const folders = (...names) => ({
+  regex: `(^|/)(${names.join('|')})/`,
+  message: 'Imports run one way: screens, records, school, device, rules. See docs/code.md.',
+});
+const capacitor = { regex: '^@capacitor/', message: 'Only device/ imports Capacitor.' };
+const http = {
+  regex: '^@angular/common/http$',
+  message: 'Only school/ calls HTTP.',
+};
+const ionicRoot = {
+  regex: '^@ionic/angular$',
+  message: 'Import each part by its own path, or the whole library lands in the bundle.',
+};
+const moment = { regex: '^moment$', message: 'Only rules/days.ts imports moment.' };
+const frameworks = { regex: '^(@|node:|rxjs|fastify)', message: 'Rules are pure.' };
+
+const forbid = (files, ...patterns) => ({
+  files: [files],
+  ignores: ['**/*.test.ts'],
+  rules: { 'no-restricted-imports': ['error', { patterns: [ionicRoot, ...patterns] }] },
+});
+const outsideApp = folders('server', 'e2e');
+
+export default defineConfig(
+  { ignores: ['dist', 'android', 'ios', '.angular', 'test-results', 'data'] },
+  {
+    files: ['**/*.{js,ts}'],
+    extends: [js.configs.recommended, typescript.configs.recommended],
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { console: false, process: false, self: false, URL: false } },
+  },
+  {
+    files: ['src/**/*.ts'],
+    ignores: ['**/*.test.ts'],
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      eqeqeq: 'error',
+    },
+  },
+  {
+    files: ['src/app/**/*.ts'],
+    extends: [angular.configs.tsRecommended],
+    processor: angular.processInlineTemplates,
+    rules: { 'no-restricted-globals': ['error', 'fetch', 'localStorage'] },
+  },
+  {
+    files: ['src/app/**/*.html'],
+    extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
+  },
+  forbid('src/rules/**/*.ts', folders('app', 'server'), frameworks, moment),
+  forbid('src/rules/days.ts', folders('app', 'server'), frameworks),
+  forbid('src/server/**/*.ts', folders('app', 'e2e'), capacitor, moment),
+  forbid('src/app/**/*.ts', outsideApp, capacitor, http, moment),
+  forbid('src/app/records/**/*.ts', outsideApp, folders('screens'), capacitor, http, moment),
+  forbid('src/app/school/**/*.ts', outsideApp, folders('screens', 'records'), capacitor, moment),
+  forbid(
+    'src/app/device/**/*.ts',
+    outsideApp,
+    folders('screens', 'records', 'school'),
+    http,
+    moment,
+  ),
+);

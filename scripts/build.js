@@ -1,0 +1,57 @@
+// Builds dist/app and dist/server, unless they were built from these same sources.
+import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { build } from 'esbuild';
+
+const STAMP = 'dist/sources.sha256';
+
+function filesIn(folder) {
+  const paths = readdirSync(folder, { recursive: true }).map((name) => join(folder, name));
+  return paths.filter((path) => statSync(path).isFile()).sort();
+}
+
+function hashOfSources() {
+  const hash = createHash('sha256');
+  const settings = readdirSync('.').filter((name) => name.endsWith('.json'));
+  const sources = [...settings, 'scripts/build.js', ...filesIn('src'), ...filesIn('public')];
+  for (const path of sources.filter((source) => !source.endsWith('.test.ts'))) {
+    hash.update(path).update(readFileSync(path));
+  }
+  return hash.digest('hex');
+}
+
+function buildApp() {
+  // The report goes to standard error, since `npm pack` prints the tarball's name on the other.
+  execFileSync(process.execPath, ['node_modules/@angular/cli/bin/ng.js', 'build'], {
+    stdio: ['ignore', 2, 2],
+  });
+  for (const path of filesIn('dist/app').filter((file) => /\.(js|css|html|json)$/.test(file))) {
+    const content = readFileSync(path);
+    writeFileSync(`${path}.br`, brotliCompressSync(content));
+    writeFileSync(`${path}.gz`, gzipSync(content, { level: 9 }));
+  }
+}
+
+function buildServer() {
+  return build({
+    entryPoints: ['src/server/cli.ts'],
+    outdir: 'dist/server',
+    bundle: true,
+    splitting: true,
+    packages: 'external',
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+  });
+}
+
+const sources = hashOfSources();
+if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
+  rmSync('dist', { recursive: true, force: true });
+  buildApp();
+  await buildServer();
+  writeFileSync(STAMP, sources);
+}
