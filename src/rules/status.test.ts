@@ -1,0 +1,102 @@
+import { describe, expect, test } from 'vitest';
+import { combine, progressOf } from './progress';
+import * as status from './status';
+
+const now = new Date('2027-01-12T10:00:00Z');
+const rotation = { id: 'med', name: 'Medicine', requiredCount: 2 };
+const okafor = { id: 'o1', fullName: 'Amara Okafor', surname: 'Okafor' };
+const chen = { id: 'o2', fullName: 'Wei Chen', surname: 'Chen' };
+const encounter = { rotation, encounterType: { id: 'h', name: 'History' }, observer: okafor };
+const feedback = { wentWell: 'w'.repeat(20), toImprove: 'i'.repeat(20), observerAttested: true };
+
+const after = (record, ...changes) => changes.reduce((last, change) => change(last), record);
+const draft = after(status.startDraft('r1', 's1', encounter, now), status.writeFeedback(feedback));
+const given = after(draft, status.handBack('okafor', now));
+const planned = after(given, status.writePlan({ actionPlan: 'p'.repeat(20) }));
+const queued = after(planned, status.queue);
+const rejected = after(queued, status.reject('No'));
+const submitted = after(queued, status.acknowledge(status.accept(queued, now)));
+
+describe('status changes', () => {
+  test('a record passes through each status', () => {
+    expect([draft, given, queued, rejected, submitted].map((record) => record.status)).toEqual([
+      'Draft',
+      'FeedbackGiven',
+      'Queued',
+      'Rejected',
+      'Submitted',
+    ]);
+    expect(status.queue(rejected)).toMatchObject({ status: 'Queued', serverError: null });
+  });
+
+  test.each([given, queued, rejected, submitted])('$status feedback cannot change', (record) => {
+    const attempts = [
+      status.writeFeedback({ wentWell: 'Rewritten by the learner' }),
+      status.replaceObserver(chen),
+      status.handBack('Wrong', now),
+      status.cancelObserverMode,
+    ];
+    expect(after(record, ...attempts)).toBe(record);
+  });
+
+  test.each([queued, submitted])('a $status record cannot be edited or reopened', (record) => {
+    expect(after(record, status.resume, status.writePlan({ actionPlan: 'x' }))).toBe(record);
+  });
+
+  test('a late refusal does not undo an acceptance', () => {
+    expect(status.reject('No')(submitted)).toBe(submitted);
+  });
+
+  test('a plan is required', () => {
+    expect(status.queue(given)).toBe(given);
+  });
+
+  test.each([
+    { wentWell: 'Too short' },
+    { toImprove: '' },
+    { observerAttested: false },
+    { domainComments: { other: 'x'.repeat(2001) } },
+  ])('hand-back is blocked by fault %#', (fault) => {
+    const faulty = { ...draft, ...fault };
+    expect(status.handBack('Okafor', now)(faulty)).toBe(faulty);
+  });
+});
+
+describe('surname mismatches', () => {
+  const miss = status.handBack('Chen', now);
+
+  test('a blank surname is no mismatch', () => {
+    expect(status.handBack('  ', now)(draft).surnameMismatches).toBe(0);
+  });
+
+  test('cancelling does not forgive them', () => {
+    const resumed = after(draft, miss, miss, status.cancelObserverMode, status.resume);
+    expect(resumed).toMatchObject({ surnameMismatches: 2, observerAttested: false });
+  });
+
+  test('after the third, only a different observer can go on', () => {
+    const stuck = after(draft, miss, miss, miss);
+    expect(stuck.observerAttested).toBe(false);
+    expect(after(stuck, status.handBack('Okafor', now), status.replaceObserver(okafor))).toBe(
+      stuck,
+    );
+    expect(status.replaceObserver(chen)(stuck)).toMatchObject({
+      id: 'r1',
+      observerName: 'Wei Chen',
+      surnameMismatches: 0,
+      wentWell: feedback.wentWell,
+    });
+  });
+});
+
+test('progress counts each Submitted id once, from device and service together', () => {
+  const onDevice = [queued, { ...submitted, id: 'r2' }, { ...queued, id: 'r3' }];
+  const onService = [submitted, { ...submitted, id: 'r4', rotationId: 'surgery' }];
+  expect(progressOf(rotation, combine(onDevice, onService))).toEqual({
+    rotationId: 'med',
+    completed: 2,
+    required: 2,
+    complete: true,
+    waiting: 1,
+  });
+});
