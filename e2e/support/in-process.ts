@@ -1,0 +1,55 @@
+import { join } from 'node:path';
+import jwt from '@fastify/jwt';
+import Fastify from 'fastify';
+import { openDatabase } from '../../src/server/database/database';
+import { createService } from '../../src/server/http/service';
+import { importRoster } from '../../src/server/roster/import-roster';
+import { readRoster } from '../../src/server/roster/read-roster';
+import { RosterQueries } from '../../src/server/roster/roster-queries';
+import { DemoSchool } from '../../src/server/sign-in/demo-school';
+import { Sessions } from '../../src/server/sign-in/sessions';
+import { ApiClient } from './api-client';
+import { Scratch } from './samples';
+
+export async function signerFor(secret) {
+  return (await Fastify().register(jwt, { secret })).jwt.sign;
+}
+
+/** The real service and database inside the test's process, on a clock that the test moves. */
+export async function startInProcess({ prepare = () => undefined, trustedProxies } = {}) {
+  const scratch = new Scratch();
+  const path = join(scratch.path, 'test.sqlite');
+  prepare(path);
+  const database = openDatabase(path);
+  const useRoster = (edits) => importRoster(database, readRoster(scratch.roster(edits)));
+  const roster = new RosterQueries(database);
+  if (roster.learners().length === 0) useRoster();
+
+  let now = new Date('2027-01-12T12:00:00Z');
+  const http = await createService({
+    database,
+    school: new DemoSchool(roster),
+    clock: () => now,
+    appDirectory: join(process.cwd(), 'dist/app'),
+    trustedProxies,
+  });
+  const url = await http.listen({ host: '127.0.0.1', port: 0 });
+  const sessions = new Sessions(database, () => now);
+  const sign = await signerFor(sessions.signingKey);
+  return {
+    database,
+    http,
+    scratch,
+    useRoster,
+    visitor: () => new ApiClient(url),
+    as: (learnerId) => new ApiClient(url).signIn(learnerId),
+    /** A token without the trip through the sign-in pages. */
+    tokenOf: (learnerId) => sign({ sid: sessions.begin(learnerId).id }),
+    wait: (seconds) => (now = new Date(now.getTime() + seconds * 1000)),
+    stop: async () => {
+      await http.close();
+      database.close();
+      scratch.remove();
+    },
+  };
+}

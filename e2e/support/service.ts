@@ -1,0 +1,75 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { parse } from 'csv-parse/sync';
+import { ApiClient } from './api-client';
+import { Scratch } from './samples';
+
+export const CLI = 'dist/server/cli.js';
+
+/** The built command line, with a data folder of its own. */
+export class Service {
+  readonly scratch = new Scratch();
+  readonly env;
+  readonly flags;
+  url = '';
+  log = '';
+  process;
+
+  constructor({ demo = true, env = {} } = {}) {
+    this.flags = demo ? ['--demo'] : [];
+    this.env = {
+      PATH: process.env.PATH,
+      DATA_DIR: join(this.scratch.path, 'data'),
+      PORT: '0',
+      ...env,
+    };
+  }
+
+  async start() {
+    this.process = spawn(process.execPath, [CLI, 'serve', ...this.flags], { env: this.env });
+    this.process.stderr.on('data', (chunk) => (this.log += chunk));
+    this.url = await new Promise((resolve, reject) => {
+      this.process.stdout.on('data', (chunk) => {
+        this.log += chunk;
+        resolve(/http:\S+/.exec(chunk)[0]);
+      });
+      this.process.once('close', () => reject(new Error(this.log)));
+    });
+    return this;
+  }
+
+  async stop(signal = 'SIGTERM') {
+    if (this.process?.kill(signal)) await once(this.process, 'close');
+  }
+
+  async dispose() {
+    await this.stop();
+    this.scratch.remove();
+  }
+
+  run(...args) {
+    return new Promise((resolve) => {
+      const options = { env: this.env, maxBuffer: 1e9 };
+      execFile(process.execPath, [CLI, ...args, ...this.flags], options, (error, stdout, stderr) =>
+        resolve({ code: error?.code ?? 0, stdout, stderr }),
+      );
+    });
+  }
+
+  async importRoster(edits = {}) {
+    const { code, stdout, stderr } = await this.run('import', this.scratch.roster(edits));
+    if (code !== 0) throw new Error(stderr);
+    return stdout;
+  }
+
+  async exported() {
+    const { code, stdout, stderr } = await this.run('export');
+    if (code !== 0) throw new Error(stderr);
+    return parse(stdout, { bom: true, columns: true });
+  }
+
+  as(learnerId) {
+    return new ApiClient(this.url).signIn(learnerId);
+  }
+}

@@ -1,0 +1,24 @@
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+const API_PATH = /^\/(auth|me|rotations|observations)\b(?!-)/;
+const HASHED_FILE = /-[A-Z0-9]{8}\.(js|css)/;
+
+/** Serves the built app, and its index page at each of its screens' addresses. */
+export async function appFiles(service: FastifyInstance, directory: string): Promise<void> {
+  await service.register(fastifyStatic, {
+    root: directory,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders: (response, path) => {
+      const forever = 'public, max-age=31536000, immutable';
+      response.setHeader('cache-control', HASHED_FILE.test(path) ? forever : 'no-cache');
+    },
+  });
+
+  service.setNotFoundHandler((request, reply) => {
+    const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
+    if (wantsPage && !API_PATH.test(request.url)) return reply.sendFile('index.html');
+    return reply.code(404).send({ error: 'Not found' });
+  });
+}

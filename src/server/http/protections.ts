@@ -1,0 +1,47 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance } from 'fastify';
+import { Refusal } from './refusal';
+
+/** Twice the longest valid record, written in four-byte characters. */
+export const BODY_LIMIT_BYTES = 140_000;
+
+const SHELL_ORIGINS = ['capacitor://localhost', 'https://localhost'];
+const LEARNER_REQUESTS_PER_MINUTE = 600;
+/** A hospital may share one address, and a sign-in takes four requests. */
+const ADDRESS_REQUESTS_PER_MINUTE = 6000;
+
+export async function browserProtections(service: FastifyInstance): Promise<void> {
+  await service.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // Angular and Ionic add their components' styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'self'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    xFrameOptions: { action: 'deny' },
+  });
+  await service.register(cors, {
+    origin: SHELL_ORIGINS,
+    methods: ['GET', 'POST'],
+    exposedHeaders: ['Retry-After', 'Date'],
+    maxAge: 7200,
+  });
+}
+
+export async function limitRate(api: FastifyInstance): Promise<void> {
+  await api.register(rateLimit, {
+    timeWindow: 60_000,
+    keyGenerator: ({ session, ip }) => (session ? `learner ${session.learnerId}` : ip),
+    max: ({ session }) => (session ? LEARNER_REQUESTS_PER_MINUTE : ADDRESS_REQUESTS_PER_MINUTE),
+    errorResponseBuilder: () => new Refusal(429, 'Too many requests; wait a minute'),
+  });
+}

@@ -1,0 +1,53 @@
+import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
+import type { ObservationRecords } from '../observations/observation-records';
+import type { RosterQueries } from '../roster/roster-queries';
+import { sessionOf } from './authentication';
+import { Refusal } from './refusal';
+
+interface InRotation {
+  Params: { id: string };
+}
+
+export function recordRoutes(
+  api: FastifyInstance,
+  roster: RosterQueries,
+  records: ObservationRecords,
+): void {
+  const ownRotationId = (request: FastifyRequest<InRotation>): string => {
+    const rotation = roster.assignedRotation(sessionOf(request).learnerId, request.params.id);
+    if (!rotation) throw new Refusal(404, 'No such rotation is assigned to you', 'id');
+    return rotation.id;
+  };
+
+  api.get('/me/rotations', (request) => roster.rotationsOf(sessionOf(request).learnerId));
+
+  api.get<InRotation>('/rotations/:id/encounter-types', (request) =>
+    roster.encounterTypesOf(ownRotationId(request)),
+  );
+
+  api.get<InRotation>('/rotations/:id/observers', (request) =>
+    roster.observersOf(ownRotationId(request)),
+  );
+
+  api.get('/me/observations', (request, reply) =>
+    reply.type('application/json').send(records.historyJson(sessionOf(request).learnerId)),
+  );
+
+  api.post('/observations', { errorHandler: refuseUnreadableBody }, (request, reply) => {
+    const { json, isNew } = records.submit(sessionOf(request).learnerId, request.body);
+    return reply
+      .code(isNew ? 201 : 200)
+      .type('application/json')
+      .send(json);
+  });
+}
+
+/** The app retries every answer but 422, and a retry cannot mend a body. */
+function refuseUnreadableBody(
+  error: Partial<FastifyError> & Error,
+  request: FastifyRequest,
+): never {
+  if (!error.code?.startsWith('FST_ERR_CTP_')) throw error;
+  sessionOf(request);
+  throw new Refusal(422, `body: ${error.message}`, 'body');
+}

@@ -1,0 +1,43 @@
+import type { Statement } from 'better-sqlite3';
+import type { Clock } from '../clock';
+import type { Database } from '../database/database';
+import { randomSecret } from './secrets';
+
+export interface Session {
+  readonly id: string;
+  readonly learnerId: string;
+  readonly expiresAt: number;
+}
+
+const LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+
+export class Sessions {
+  /** Kept with the database, so that one database's tokens are worthless against another. */
+  readonly signingKey: string;
+  private readonly current: Statement<[string, number], Session>;
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {
+    database.prepare('INSERT OR IGNORE INTO signingKey VALUES (1, ?)').run(randomSecret());
+    this.signingKey = database.prepare('SELECT secret FROM signingKey').pluck().get() as string;
+    this.current = database.prepare('SELECT * FROM sessions WHERE id = ? AND expiresAt > ?');
+  }
+
+  begin(learnerId: string): Session {
+    const now = this.clock().getTime();
+    const session = { id: randomSecret(), learnerId, expiresAt: now + LIFETIME_MS };
+    this.database.prepare('DELETE FROM sessions WHERE expiresAt <= ?').run(now);
+    this.database.prepare('INSERT INTO sessions VALUES (@id, @learnerId, @expiresAt)').run(session);
+    return session;
+  }
+
+  find(id: string): Session | null {
+    return this.current.get(id, this.clock().getTime()) ?? null;
+  }
+
+  end(id: string): void {
+    this.database.prepare('DELETE FROM sessions WHERE id = ?').run(id);
+  }
+}
