@@ -1,0 +1,66 @@
+// Angular's HTTP package needs the compiler when it is loaded outside a build.
+import '@angular/compiler';
+import { HttpClient, HttpErrorResponse, HttpHeaders, HttpResponse } from '@angular/common/http';
+import { defer, NEVER } from 'rxjs';
+import { LearnerStorage } from '../../src/app/device/learner-storage';
+import { DeviceStorage } from '../../src/app/device/storage';
+import { Workspace } from '../../src/app/records/workspace';
+import { BEARER } from '../../src/app/school/requests';
+import { SchoolApi } from '../../src/app/school/school-api';
+
+/**
+ * The app's real store, queue and API client, over storage in memory. `network` gets each request
+ * and gives `{ status, body, headers }`.
+ */
+export class SimulatedDevice {
+  readonly entries = new Map();
+  storageIsFull = false;
+  private running;
+
+  constructor(private readonly network) {}
+
+  /** Starts the app. Whatever an earlier run was doing stops dead, as in a killed process. */
+  boot() {
+    const run = (this.running = {});
+    const whileAlive = (action) => async (options) =>
+      run === this.running ? action(options) : new Promise(() => undefined);
+    const preferences = {
+      get: whileAlive(({ key }) => ({ value: this.entries.get(key) ?? null })),
+      keys: whileAlive(() => ({ keys: [...this.entries.keys()] })),
+      remove: whileAlive(({ key }) => void this.entries.delete(key)),
+      set: whileAlive(({ key, value }) => {
+        const grows = value.length > (this.entries.get(key)?.length ?? 0);
+        if (this.storageIsFull && grows) throw new Error('Quota exceeded');
+        this.entries.set(key, value);
+      }),
+    };
+    this.storage = new DeviceStorage(preferences, NEVER);
+    return this;
+  }
+
+  async open(learnerId, token, onUnauthorized = () => undefined) {
+    const http = new HttpClient({ handle: (request) => defer(() => this.send(request)) });
+    const api = new SchoolApi(http, '', token, onUnauthorized);
+    const workspace = new Workspace(
+      { id: learnerId },
+      api,
+      new LearnerStorage(this.storage, learnerId),
+    );
+    await workspace.open(NEVER);
+    return workspace;
+  }
+
+  private async send({ method, url, body, context }) {
+    const reply = await this.network({ method, url, body, token: context.get(BEARER) });
+    const details = { status: reply.status, headers: new HttpHeaders(reply.headers) };
+    if (reply.status >= 200 && reply.status < 300)
+      return new HttpResponse({ ...details, body: reply.body });
+    throw new HttpErrorResponse({ ...details, error: reply.body });
+  }
+}
+
+export const ENCOUNTER = {
+  rotation: { id: 'med-1', name: 'Internal Medicine', requiredCount: 5 },
+  encounterType: { id: 'med-history', name: 'Admission history' },
+  observer: { id: 'obs-01', fullName: 'Amara Okafor', surname: 'Okafor' },
+};

@@ -1,0 +1,82 @@
+import { computed, signal } from '@angular/core';
+import { concatMap, Observable, share } from 'rxjs';
+import { DeviceRecord } from '../../rules/observation';
+import { Change, isLocked, isUnfinished } from '../../rules/status';
+import type { LearnerStorage } from '../device/learner-storage';
+
+const FOLDER = 'record/';
+
+/** The observations begun on this device, one key each. Its signals show only what is stored. */
+export class RecordStore {
+  private readonly byId = signal<ReadonlyMap<string, DeviceRecord>>(new Map());
+  private readonly damaged = signal(0);
+
+  readonly records = computed(() => [...this.byId().values()]);
+  readonly lockedId = computed(() => this.records().find(isLocked)?.id ?? null);
+  readonly damagedCount = this.damaged.asReadonly();
+  /** While subscribed, follows other tabs' writes and emits each record's id. */
+  readonly changedElsewhere: Observable<string>;
+
+  constructor(private readonly storage: LearnerStorage) {
+    this.changedElsewhere = storage.changedElsewhere(FOLDER).pipe(
+      concatMap(async (id) => {
+        await this.change(id).catch(() => undefined);
+        return id;
+      }),
+      share(),
+    );
+  }
+
+  load(): Promise<void> {
+    return this.storage.inTurn(async () => {
+      const ids = await this.storage.list(FOLDER);
+      const reads = await Promise.allSettled(ids.map((id) => this.read(id)));
+      const records = reads.flatMap((read) => (read.status === 'fulfilled' && read.value) || []);
+      this.byId.set(new Map(records.map((record) => [record.id, record])));
+      this.damaged.set(reads.filter(({ status }) => status === 'rejected').length);
+    });
+  }
+
+  get(id: string): DeviceRecord | undefined {
+    return this.byId().get(id);
+  }
+
+  /** Adding an id again does nothing, so a repeated tap makes one record. */
+  add(record: DeviceRecord): Promise<void> {
+    return this.storage.inTurn(async () => {
+      if (this.get(record.id)) return;
+      await this.storage.write(FOLDER + record.id, record);
+      this.show(record.id, record);
+    });
+  }
+
+  /** Applies the changes to what is stored now, which another tab may have moved on or deleted. */
+  change(id: string, ...changes: Change[]): Promise<void> {
+    return this.storage.inTurn(async () => {
+      const stored = await this.read(id);
+      const changed = stored && changes.reduce((record, change) => change(record), stored);
+      if (changed !== stored) await this.storage.write(FOLDER + id, changed);
+      this.show(id, changed);
+    });
+  }
+
+  delete(id: string): Promise<void> {
+    return this.storage.inTurn(async () => {
+      const stored = await this.read(id);
+      const kept = stored && !isUnfinished(stored) ? stored : null;
+      if (!kept) await this.storage.remove(FOLDER + id);
+      this.show(id, kept);
+    });
+  }
+
+  private read(id: string): Promise<DeviceRecord | null> {
+    return this.storage.read(FOLDER + id, DeviceRecord);
+  }
+
+  private show(id: string, record: DeviceRecord | null): void {
+    const records = new Map(this.byId());
+    if (record) records.set(id, record);
+    else records.delete(id);
+    this.byId.set(records);
+  }
+}

@@ -1,0 +1,237 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import fc from 'fast-check';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { startInProcess } from '../../../e2e/support/in-process';
+import { ENCOUNTER, SimulatedDevice } from '../../../e2e/support/simulated-device';
+import { progressOf } from '../../rules/progress';
+import * as status from '../../rules/status';
+
+const RUNS = 1000;
+const NETWORKS = ['fine', 'down', 'reply lost', 'reply late', '401', '422', 'login page'];
+
+let service;
+let runCount = 0;
+beforeAll(async () => {
+  service = await startInProcess();
+  service.database.pragma('synchronous = OFF');
+  // Retries happen only when a step asks for them, so that a seed replays exactly.
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'] });
+});
+afterAll(async () => {
+  vi.useRealTimers();
+  await service.stop();
+});
+
+/** Two learners share a device. `confirmed` is what the app has told them is saved. */
+class Ward {
+  learners = ['a', 'b'].map((name) => `${name}${runCount}`);
+  tokens = new Map();
+  confirmed = new Map();
+  network = 'fine';
+  lateReplies = [];
+  requestsInFlight = 0;
+  device = new SimulatedDevice((request) => this.carry(request));
+
+  async begin() {
+    for (const id of this.learners) {
+      service.database
+        .prepare(`INSERT INTO learners VALUES (?, 'Learner', 3, '["med-1"]', 0)`)
+        .run(id);
+      this.tokens.set(id, service.tokenOf(id));
+    }
+    await this.restart();
+  }
+
+  async ask({ method, url, body, token }) {
+    this.requestsInFlight++;
+    const headers = { authorization: `Bearer ${token}` };
+    const reply = await service.http.inject({ method, url, payload: body ?? undefined, headers });
+    this.requestsInFlight--;
+    return { status: reply.statusCode, body: reply.json() };
+  }
+
+  async carry(request) {
+    const { network } = this;
+    if (network === 'down') return { status: 0 };
+    if (network === 'login page') return { status: 200, body: '<h1>Guest Wi-Fi</h1>' };
+    if (network === '401') return { status: 401, body: { error: 'Sign in again' } };
+    if (network === '422' && request.body) return { status: 422, body: { error: 'No' } };
+    // The lists of choices play no part here, and fetching them would triple the run time.
+    if (request.url === '/me/rotations') return { status: 200, body: [] };
+    const reply = await this.ask(request);
+    if (network === 'reply late') await new Promise((deliver) => this.lateReplies.push(deliver));
+    return network === 'reply lost' ? { status: 0 } : reply;
+  }
+
+  async settle() {
+    do await nextTurn();
+    while (this.requestsInFlight > 0);
+  }
+
+  async signIn() {
+    this.app?.close();
+    const [id] = this.learners;
+    const app = await this.device.open(id, this.tokens.get(id), () => app.close());
+    this.app = app;
+  }
+
+  restart() {
+    this.device.boot();
+    return this.signIn();
+  }
+
+  own(...statuses) {
+    return [...this.confirmed.values()].filter(
+      ({ id, learnerId }) =>
+        learnerId === this.learners[0] && statuses.includes(this.shown(id)?.status),
+    );
+  }
+
+  shown(id) {
+    return this.app.observations().find((summary) => summary.id === id);
+  }
+
+  async confirm(write, id, change) {
+    const saved = await write.then(
+      () => true,
+      () => false,
+    );
+    expect(saved || this.device.storageIsFull).toBe(true);
+    if (saved) this.confirmed.set(id, { ...this.confirmed.get(id), ...change });
+  }
+
+  async type(text) {
+    if (this.own('Draft').length === 0) {
+      const draft = status.startDraft(randomUUID(), this.learners[0], ENCOUNTER, new Date());
+      const { id, learnerId } = draft;
+      await this.confirm(this.app.store.add(draft), id, {
+        id,
+        learnerId,
+        wentWell: '',
+        toImprove: '',
+      });
+    }
+    const [draft] = this.own('Draft');
+    if (!draft) return;
+    // Two keystrokes, the second before the first is written.
+    const edits = [{ wentWell: `Well ${text}` }, { toImprove: `Improve ${text}` }];
+    await Promise.all(
+      edits.map((edit) =>
+        this.confirm(this.app.store.change(draft.id, status.writeFeedback(edit)), draft.id, edit),
+      ),
+    );
+  }
+
+  async handBack() {
+    const [draft] = this.own('Draft');
+    if (!draft) return;
+    const tick = status.writeFeedback({ observerAttested: true });
+    await this.confirm(
+      this.app.store.change(draft.id, tick, status.handBack('okafor', new Date())),
+      draft.id,
+      {},
+    );
+  }
+
+  async submit(text) {
+    const [record] = this.own('FeedbackGiven', 'Rejected');
+    if (!record) return;
+    const plan = { actionPlan: `Plan ${text}`, planTargetDate: null };
+    const plans = [...(record.plans ?? []), plan.actionPlan];
+    await this.confirm(this.app.submit(record.id, plan), record.id, { plans });
+  }
+
+  /** What a stale tab would write over each record that has been handed back. */
+  async tamper() {
+    for (const { id } of this.own('FeedbackGiven', 'Queued', 'Rejected', 'Submitted')) {
+      const overwrite = status.writeFeedback({ wentWell: 'Overwritten by a stale tab' });
+      await this.app.store.change(id, status.resume, overwrite).catch(() => undefined);
+    }
+  }
+
+  deliverLateReplies() {
+    for (const deliver of this.lateReplies.splice(0)) deliver();
+  }
+
+  async act([step, argument]) {
+    const steps = {
+      type: () => this.type(argument),
+      handBack: () => this.handBack(),
+      submit: () => this.submit(argument),
+      tamper: () => this.tamper(),
+      restart: () => this.restart(),
+      refresh: () => void this.app.refresh(),
+      deliver: () => this.deliverLateReplies(),
+      network: () => (this.network = argument),
+      storageFull: () => (this.device.storageIsFull = argument),
+      changeLearner: () => this.learners.reverse() && this.signIn(),
+    };
+    await steps[step]();
+    await this.settle();
+    for (const { id } of this.app.observations()) {
+      expect(this.confirmed.get(id).learnerId).toBe(this.learners[0]);
+    }
+  }
+
+  async audit() {
+    await this.restart();
+    await this.settle();
+    const [learner] = this.learners;
+    const token = this.tokens.get(learner);
+    const { body: stored } = await this.ask({ method: 'GET', url: '/me/observations', token });
+    const written = [...this.confirmed.values()].filter(({ learnerId }) => learnerId === learner);
+
+    const ids = (records) => records.map(({ id }) => id).sort();
+    expect(ids(this.app.observations())).toEqual(ids(written));
+    expect(ids(stored)).toEqual(ids(this.own('Submitted')));
+    expect(this.own('Queued')).toEqual([]);
+    expect(progressOf(ENCOUNTER.rotation, this.app.observations()).completed).toBe(stored.length);
+    for (const { id, wentWell, toImprove, plans } of written) {
+      const kept = stored.find((record) => record.id === id) ?? this.app.store.get(id);
+      expect(kept).toMatchObject({ wentWell, toImprove, learnerId: learner });
+      if (plans) expect(plans).toContain(kept.actionPlan);
+      if (plans) expect(['Submitted', 'Rejected']).toContain(kept.status);
+    }
+    return stored.length;
+  }
+}
+
+const text = fc.nat().map((number) => `long enough to pass, number ${number}`);
+const step = (weight, name, argument = fc.constant(null)) => ({
+  weight,
+  arbitrary: fc.tuple(fc.constant(name), argument),
+});
+const steps = fc.array(
+  fc.oneof(
+    step(5, 'type', text),
+    step(5, 'handBack'),
+    step(5, 'submit', text),
+    step(4, 'network', fc.constantFrom(...NETWORKS)),
+    step(1, 'storageFull', fc.constantFrom(true, false, false)),
+    ...['tamper', 'restart', 'refresh', 'deliver', 'changeLearner'].map((name) => step(1, name)),
+  ),
+  { minLength: 10, maxLength: 40, size: 'max' },
+);
+
+test('whatever happens, nothing confirmed is lost, doubled, changed or miscounted', async () => {
+  let submitted = 0;
+  const property = fc.asyncProperty(steps, async (sequence) => {
+    runCount++;
+    const ward = new Ward();
+    await ward.begin();
+    for (const next of sequence) await ward.act(next);
+
+    ward.network = 'fine';
+    ward.device.storageIsFull = false;
+    ward.deliverLateReplies();
+    await ward.settle();
+    submitted += await ward.audit();
+    ward.learners.reverse();
+    submitted += await ward.audit();
+    vi.clearAllTimers();
+  });
+  await fc.assert(property, { seed: 20270105, numRuns: RUNS });
+  // Guards against sequences that never get as far as sending.
+  expect(submitted).toBeGreaterThan(RUNS / 2);
+}, 180_000);

@@ -1,0 +1,27 @@
+import { signal } from '@angular/core';
+import type * as v from 'valibot';
+import type { LearnerStorage } from '../device/learner-storage';
+
+/** The last whole answer from the service, kept for use offline. Null until there has been one. */
+export class Cached<T> {
+  private readonly latest = signal<T | null>(null);
+
+  readonly value = this.latest.asReadonly();
+
+  constructor(
+    private readonly storage: LearnerStorage,
+    private readonly key: string,
+    private readonly shape: v.GenericSchema<unknown, T>,
+  ) {}
+
+  async load(): Promise<void> {
+    // A damaged cache is as good as none: the next refresh replaces it.
+    this.latest.set(await this.storage.read(this.key, this.shape).catch(() => null));
+  }
+
+  async replace(value: T): Promise<void> {
+    this.latest.set(value);
+    // On a full device the older copy stays, and this one serves until the app closes.
+    await this.storage.inTurn(() => this.storage.write(this.key, value)).catch(() => undefined);
+  }
+}

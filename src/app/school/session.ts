@@ -1,0 +1,72 @@
+import { inject, Injectable, signal } from '@angular/core';
+import { JwtHelperService } from '@auth0/angular-jwt';
+import * as v from 'valibot';
+import type { User } from '../../rules/roster';
+import { DEVICE_STORAGE } from '../device/preferences';
+
+export interface Account {
+  readonly token: string;
+  readonly user: User;
+}
+
+const KEY = 'session';
+const Claims = v.object({
+  sub: v.string(),
+  displayName: v.string(),
+  programmeYear: v.nullable(v.number()),
+});
+
+@Injectable({ providedIn: 'root' })
+export class Session {
+  private readonly storage = inject(DEVICE_STORAGE);
+  private readonly jwt = inject(JwtHelperService);
+  private readonly current = signal<Account | null>(null);
+  private readonly refusal = signal(false);
+
+  readonly account = this.current.asReadonly();
+  /** The service answered 401. The account stays until the screen on show can be left. */
+  readonly refused = this.refusal.asReadonly();
+
+  constructor() {
+    // Another tab signed out or in, so this one's learner may no longer be the one at the device.
+    this.storage.changedElsewhere.subscribe((key) => {
+      if (key === KEY) this.current.set(null);
+    });
+  }
+
+  async restore(): Promise<void> {
+    try {
+      const token = await this.storage.read(KEY, v.string());
+      this.current.set(token === null ? null : this.accountOf(token));
+    } catch {
+      // A damaged token costs a sign-in and nothing else.
+    }
+  }
+
+  async begin(token: string): Promise<void> {
+    const account = this.accountOf(token);
+    await this.storage.write(KEY, token);
+    this.refusal.set(false);
+    this.current.set(account);
+  }
+
+  async end(): Promise<void> {
+    await this.storage.remove(KEY);
+    this.current.set(null);
+  }
+
+  /** A late 401 for an earlier token says nothing about the present one. */
+  noteRefusal(token: string): void {
+    if (token === this.current()?.token) this.refusal.set(true);
+  }
+
+  /** By the device's clock, which may be wrong: good for a hint, never for ending a session. */
+  looksExpired(): boolean {
+    return this.jwt.isTokenExpired(this.current()?.token ?? null);
+  }
+
+  private accountOf(token: string): Account {
+    const { sub, ...details } = v.parse(Claims, this.jwt.decodeToken(token));
+    return { token, user: { id: sub, ...details } };
+  }
+}
