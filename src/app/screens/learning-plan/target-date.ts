@@ -1,0 +1,59 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  ElementRef,
+  model,
+  signal,
+  viewChild,
+} from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonDatetime } from '@ionic/angular/ion-datetime';
+import { dayFromNow, formatDay, isDay } from '../../../rules/days';
+
+const YEARS_AHEAD = 2;
+
+@Component({
+  selector: 'app-target-date',
+  imports: [IonButton, IonDatetime],
+  templateUrl: './target-date.html',
+  styles: `
+    ion-datetime {
+      --background: var(--surface);
+      --wheel-fade-background-rgb: var(--surface-rgb);
+      max-width: none;
+    }
+    ion-datetime::part(calendar-day) {
+      width: min(44px, 12.5vw);
+      min-width: 0;
+      height: min(44px, 12.5vw);
+      font-size: min(1.0625rem, 22px);
+    }
+    ion-datetime::part(navigation-button) {
+      min-width: 44px;
+      min-height: 44px;
+    }
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class TargetDate {
+  readonly day = model.required<string | null>();
+
+  private readonly toggle = viewChild.required<ElementRef<HTMLElement>>('toggle');
+
+  protected readonly unfolded = signal(false);
+  protected readonly earliest = dayFromNow(0);
+  protected readonly latest = dayFromNow(YEARS_AHEAD);
+  protected readonly formatDay = formatDay;
+
+  protected pick(value: unknown): void {
+    // The picker adds a time to the day, and a time would shift it between zones.
+    const day = String(value).slice(0, 10);
+    this.day.set(isDay(day) ? day : null);
+  }
+
+  protected clear(): void {
+    this.day.set(null);
+    this.unfolded.set(false);
+    this.toggle().nativeElement.focus();
+  }
+}

@@ -1,0 +1,19 @@
+.banner {
+  margin: -16px calc(-1 * var(--gutter-end)) 20px calc(-1 * var(--gutter-start));
+  padding: 16px var(--gutter-end) 16px var(--gutter-start);
+  background: var(--accent);
+  color: var(--on-accent);
+  font-size: 1.1875rem;
+}
+
+.attestation {
+  margin: 0;
+}
+
+.attestation.faulty {
+  box-shadow: 0 0 0 2px var(--bad);
+}
+
+.surname {
+  margin-top: 20px;
+}

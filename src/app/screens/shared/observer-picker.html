@@ -1,0 +1,36 @@
+@if (observers().length === 0) {
+  <p class="notice">No observer to choose on this rotation; contact the programme office</p>
+} @else {
+  <ion-searchbar
+    placeholder="Search by name"
+    enterkeyhint="search"
+    (ionInput)="narrow($event.detail.value ?? '')"
+  />
+  @if (matches.shown().length === 0) {
+    <p class="notice" role="status">
+      No observer matches. If someone is missing, contact the programme office.
+    </p>
+  } @else {
+    <div class="group" role="radiogroup" aria-label="Observer">
+      @for (observer of matches.shown(); track observer.id) {
+        <label class="row">
+          <span class="row-text">
+            {{ observer.fullName }}
+            <span class="secondary">{{ roles[observer.role] }}</span>
+          </span>
+          <input
+            type="radio"
+            name="observer"
+            [checked]="observer.id === chosen()?.id"
+            (change)="chosen.set(observer)"
+          />
+        </label>
+      }
+    </div>
+  }
+  @if (matches.hiddenCount(); as hidden) {
+    <ion-button fill="clear" expand="block" (click)="matches.showMore()">
+      Show more ({{ hidden }} left)
+    </ion-button>
+  }
+}

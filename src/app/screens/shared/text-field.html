@@ -1,0 +1,21 @@
+<div class="spread field-label" aria-hidden="true">
+  {{ label() }}
+  <span class="secondary count">{{ count() }}</span>
+</div>
+<ion-textarea
+  class="box"
+  autocapitalize="sentences"
+  dir="auto"
+  [attr.aria-label]="label()"
+  [attr.aria-describedby]="id"
+  [autoGrow]="true"
+  [spellcheck]="true"
+  [required]="required()"
+  [rows]="required() ? 3 : 1"
+  [formControl]="control()"
+  [appFieldFault]="fault()"
+/>
+<div class="field-notes" [id]="id">
+  <p class="fault" role="alert">{{ fault() }}</p>
+  <p class="secondary">Do not enter patient names</p>
+</div>

@@ -1,0 +1,23 @@
+<main>
+  <div class="centred">
+    <img src="icon.svg" alt="" width="88" height="88" />
+    <h1>Clinical Feedback</h1>
+    <p>
+      Ask a clinician to watch you with a patient, hand them your phone, and keep what they say.
+    </p>
+  </div>
+  <div class="action">
+    <div role="alert">
+      @if (outcome() === 'failed') {
+        <p class="notice bad"><strong>Sign-in failed, try again</strong></p>
+      } @else if (outcome() === 'offline') {
+        <p class="notice waiting"><strong>You are offline</strong> Connect, then sign in.</p>
+      } @else if (sessionEnded()) {
+        <p class="notice"><strong>Sign in again</strong> Your work is kept on this device.</p>
+      }
+    </div>
+    <ion-button expand="block" (click)="start()">
+      {{ busy() ? 'Signing in…' : 'Sign in with school account' }}
+    </ion-button>
+  </div>
+</main>
