@@ -1,0 +1,294 @@
+import { readFileSync } from 'node:fs';
+import { launchOptions } from '../scripts/find-browser.js';
+import { expect, test } from './support/fixtures';
+import { Phone } from './support/phone';
+import { observation, PLAN, WENT_WELL } from './support/samples';
+import { answer, API } from './support/ward-wifi';
+
+const HALF_A_SENTENCE = 'You listened well and then';
+
+const fillStorage = (phone) =>
+  phone.page.evaluate(() => {
+    let filler = '';
+    for (let step = 2 ** 22; step >= 1; step /= 2) {
+      try {
+        localStorage.setItem('filler', filler + 'x'.repeat(step));
+        filler += 'x'.repeat(step);
+      } catch {
+        // That step did not fit, so the next is half of it.
+      }
+    }
+  });
+
+test('killed mid-sentence, the app reopens on the text', async ({ phone }) => {
+  await phone.signIn();
+  await phone.handOver();
+  await phone.field('What went well').pressSequentially(HALF_A_SENTENCE);
+  await phone.killAndRelaunch();
+  await phone.isOn('Observer Mode');
+  await expect(phone.field('What went well')).toHaveValue(HALF_A_SENTENCE);
+
+  await phone.writeFeedback();
+  await phone.handBack();
+  await phone.field('Action plan').pressSequentially('Next time I will');
+  await phone.killAndRelaunch();
+  await expect(phone.field('Action plan')).toHaveValue('Next time I will');
+  await phone.submitPlan();
+  await phone.sees('Observation submitted');
+});
+
+test('Observer Mode has no other way out', async ({ phone, page, service }) => {
+  const earlier = observation({ wentWell: 'Earlier feedback, for the learner alone.' });
+  await (await service.as('s1001')).call('/observations', earlier);
+  await phone.signIn();
+  await phone.openRecord('Submitted');
+  await phone.sees(earlier.wentWell);
+  await phone.tap('Back');
+  await phone.isOn('My observations');
+  await phone.tap('Back');
+  await phone.handOver();
+  await phone.field('What went well').fill(HALF_A_SENTENCE);
+  const address = page.url();
+  const staysLocked = async () => {
+    await page.waitForTimeout(400);
+    await phone.isOn('Observer Mode');
+    await expect(page).toHaveURL(address);
+    await expect(phone.field('What went well')).toHaveValue(HALF_A_SENTENCE);
+    await expect(page.locator('h1')).toHaveText(['Observer Mode']);
+  };
+
+  for (const steps of [-1, -1, -1, -2, -3]) {
+    await page.evaluate((delta) => history.go(delta), steps);
+    await staysLocked();
+  }
+  await page.evaluate(() => document.dispatchEvent(new Event('backbutton')));
+  await staysLocked();
+  for (const path of ['/home', `/my-observations/${earlier.id}`, '/sign-in', '/observer/1', '/x']) {
+    await phone.launch(path);
+    await staysLocked();
+  }
+});
+
+test('swiping back works elsewhere, but not in Observer Mode', async ({ phone, page }) => {
+  const swipeBack = async () => {
+    await page.mouse.move(5, 300);
+    await page.mouse.down();
+    await page.mouse.move(340, 300, { steps: 20 });
+    await page.waitForTimeout(200);
+    const titlesInView = await page.locator('h1').filter({ visible: true }).allTextContents();
+    await page.mouse.up();
+    return titlesInView;
+  };
+  await phone.signIn();
+  await phone.launch('/home?ionic:mode=ios');
+  await phone.openList();
+  expect(await swipeBack()).toContain('Your progress');
+  await phone.isOn('Your progress');
+  await phone.handOver();
+  expect(await swipeBack()).toEqual(['Observer Mode']);
+  await phone.isOn('Observer Mode');
+});
+
+test('a tab that shows other feedback locks too', async ({ phone }) => {
+  await phone.signIn();
+  await phone.completeObservation();
+  const other = await phone.anotherTab();
+  await other.openRecord('Submitted');
+  await phone.handOver();
+  await other.isOn('Observer Mode');
+  await expect(other.page.getByText(WENT_WELL)).toHaveCount(0);
+});
+
+test('a stale tab cannot undo a submit', async ({ phone, service }) => {
+  await phone.signIn();
+  await phone.handOver();
+  const stale = await phone.anotherTab('/icon.svg');
+  // A tab that the browser has frozen hears nothing of the other's writes.
+  await stale.page.addInitScript(() =>
+    addEventListener('storage', (event) => event.stopImmediatePropagation()),
+  );
+  await stale.launch();
+  await stale.isOn('Observer Mode');
+
+  await phone.writeFeedback();
+  await phone.handBack();
+  await phone.submitPlan();
+  await phone.sees('Observation submitted');
+  await stale.field('What went well').fill('Written in a stale tab, far too late.');
+  await stale.isOn('Your progress');
+  await stale.seesCount('1 / 5');
+  expect(await phone.storedRecords()).toMatchObject([{ status: 'Submitted' }]);
+  expect(await service.exported()).toMatchObject([{ wentWell: WENT_WELL }]);
+});
+
+test("a Draft in two tabs shows each the other's text", async ({ phone }) => {
+  await phone.signIn();
+  await phone.handOver();
+  const other = await phone.anotherTab();
+  await other.isOn('Observer Mode');
+  await phone.field('What went well').fill(WENT_WELL);
+  await expect(other.field('What went well')).toHaveValue(WENT_WELL);
+  await other.field('What to improve').fill(HALF_A_SENTENCE);
+  await expect(phone.field('What to improve')).toHaveValue(HALF_A_SENTENCE);
+  await expect(phone.field('What went well')).toHaveValue(WENT_WELL);
+});
+
+test('after a Draft is deleted, the next is blank', async ({ phone }) => {
+  await phone.signIn();
+  await phone.handOver();
+  await phone.writeFeedback();
+  await phone.cancelObserverMode();
+  await phone.openRecord('Draft');
+  await phone.tap('Delete');
+  await phone.answer('Delete');
+  await phone.isOn('My observations');
+  await phone.tap('Back');
+  await phone.handOver();
+  await expect(phone.page.getByRole('textbox')).toHaveCount(3);
+  for (const field of await phone.page.getByRole('textbox').all())
+    await expect(field).toHaveValue('');
+  await expect(phone.tick).not.toBeChecked();
+});
+
+test('on a full device, submitted text gives way to new feedback', async ({
+  phone,
+  service,
+  wifi,
+}) => {
+  await (
+    await service.as('s1001')
+  ).call('/observations', observation({ wentWell: 'w'.repeat(2000) }));
+  await phone.signIn();
+  await phone.handOver({ type: 'Arterial blood gas' });
+  await fillStorage(phone);
+  wifi.on(API, answer(503, 'Down'));
+  await phone.writeFeedback();
+  await phone.sees('Saved on this device');
+  await phone.killAndRelaunch();
+  await expect(phone.field('What went well')).toHaveValue(WENT_WELL);
+  await phone.cancelObserverMode();
+  await phone.seesCount('1 / 5');
+  await phone.openRecord('Submitted');
+  await phone.sees('Connect to read it');
+});
+
+test('with nothing left to give way, the text stays on screen with an error', async ({
+  phone,
+  page,
+}) => {
+  await phone.signIn();
+  await phone.handOver();
+  await fillStorage(phone);
+  await phone.writeFeedback();
+  await phone.tap('Hand back to learner');
+  await phone.sees("Not saved: this device's storage is full");
+  await expect(phone.text('Saved on this device')).toHaveCount(0);
+  await expect(phone.field('What went well')).toHaveValue(WENT_WELL);
+  await page.evaluate(() => localStorage.removeItem('filler'));
+  await phone.handBack();
+  await phone.sees(WENT_WELL);
+
+  await fillStorage(phone);
+  await phone.submitPlan();
+  await phone.sees("Not saved: this device's storage is full");
+  await phone.tap('Back');
+  await phone.answer('Stay');
+  await expect(phone.field('Action plan')).toHaveValue(PLAN);
+  await page.evaluate(() => localStorage.removeItem('filler'));
+  await phone.tap('Submit');
+  await phone.sees('Observation submitted');
+});
+
+test('a corrupt entry is reported and kept, and the others open', async ({ phone, page }) => {
+  await phone.signIn();
+  await phone.getObserved();
+  await phone.tap('Back');
+  await phone.isOn('Your progress');
+  const key = 'CapacitorStorage.learner:s1001/record/damaged';
+  await page.evaluate((damaged) => {
+    localStorage.setItem(damaged, '{"format":1,"value":{"id');
+    localStorage.setItem('CapacitorStorage.learner:s1001/rotations', '{"format":1,"value":7}');
+  }, key);
+  await page.reload();
+  await phone.sees('1 observation on this device could not be read');
+  await phone.seesCount('0 / 5');
+  await phone.openRecord('Feedback given');
+  await phone.sees(WENT_WELL);
+  expect(await phone.stored()).toHaveProperty([key]);
+});
+
+for (const timezoneId of ['America/Toronto', 'Pacific/Auckland']) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test('the target date is the same day', async ({ phone, page, service }) => {
+      await page.clock.install({ time: new Date('2027-02-27T23:30:00Z') });
+      await phone.signIn();
+      await phone.getObserved();
+      await page.getByRole('button', { name: 'Target date' }).click();
+      await expect(page.locator('ion-datetime.datetime-ready')).toBeVisible();
+      await phone.tap('Next month');
+      await phone.sees('March 2027');
+      await page.getByRole('button', { name: /Monday,? 1 March/ }).click();
+      await expect(phone.button('Target date 1 March 2027')).toBeVisible();
+      await page.reload();
+      await expect(phone.button('Target date 1 March 2027')).toBeVisible();
+      await phone.submitPlan();
+      await phone.done();
+      await phone.openRecord('Submitted');
+      await phone.sees('Target date: 1 March 2027');
+      expect(await service.exported()).toMatchObject([{ planTargetDate: '2027-03-01' }]);
+    });
+  });
+}
+
+test('the browser is asked to keep the storage', async ({ phone, page }) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => (window.askedToPersist = true);
+  });
+  await phone.signIn();
+  expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
+});
+
+test('a new release never reloads the page under someone typing', async ({ phone, page, wifi }) => {
+  await phone.signIn();
+  await phone.waitUntilInstalled();
+  await phone.handOver();
+  await phone.field('Your surname').fill('Oka');
+  const manifest = JSON.parse(readFileSync('dist/app/ngsw.json', 'utf8'));
+  wifi.on(/^GET \/ngsw\.json/, answer(200, { ...manifest, timestamp: manifest.timestamp + 1 }));
+  const announced = await page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        navigator.serviceWorker.addEventListener('message', ({ data }) => {
+          if (data.type === 'VERSION_READY') resolve(true);
+        });
+        navigator.serviceWorker.controller.postMessage({ action: 'CHECK_FOR_UPDATES', nonce: 1 });
+      }),
+  );
+  expect(announced).toBe(true);
+  await page.waitForTimeout(500);
+  // The surname is never stored, so a reload would have cleared it.
+  await expect(phone.field('Your surname')).toHaveValue('Oka');
+});
+
+test("a page that Back revives from the browser's cache is locked too", async ({
+  playwright,
+  wifi,
+}) => {
+  const browser = await playwright.chromium.launch({
+    ...launchOptions(),
+    ignoreDefaultArgs: ['--disable-back-forward-cache'],
+  });
+  const phone = new Phone(await browser.newPage(), wifi.url);
+  await phone.signIn();
+  await phone.completeObservation();
+  await phone.openRecord('Submitted');
+  await phone.launch('/home');
+  await phone.handOver();
+  await phone.page.evaluate(() => history.go(-2));
+  await phone.page.waitForTimeout(1000);
+  await phone.isOn('Observer Mode');
+  await expect(phone.page.getByText(WENT_WELL)).toHaveCount(0);
+  await browser.close();
+});

@@ -1,0 +1,183 @@
+import { expect } from '@playwright/test';
+import { PLAN, TO_IMPROVE, WENT_WELL } from './samples';
+
+export const ATTESTATION = 'I observed this encounter directly and gave verbal feedback';
+
+/** What a learner or an observer does, in their words. */
+export class Phone {
+  constructor(
+    public page,
+    readonly url,
+  ) {}
+
+  button(name) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  field(name) {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  text(text) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  row(text) {
+    return this.page.getByRole('listitem').filter({ hasText: text });
+  }
+
+  get tick() {
+    return this.page.getByRole('checkbox', { name: ATTESTATION });
+  }
+
+  get dialog() {
+    return this.page.getByRole('alertdialog');
+  }
+
+  async tap(name) {
+    await this.button(name).click();
+  }
+
+  async answer(name) {
+    await this.dialog.getByRole('button', { name, exact: true }).click();
+    await expect(this.page.locator('ion-alert').first()).toBeHidden();
+  }
+
+  async sees(text) {
+    await expect(this.text(text).first()).toBeVisible();
+  }
+
+  /** Also waits for the page before it to slide away. */
+  async isOn(title) {
+    await expect(this.page.locator('h1').filter({ visible: true })).toHaveText([title]);
+    await expect(this.page.locator('.ion-page-invisible')).toHaveCount(0);
+  }
+
+  async seesCount(count, rotation = 'Internal Medicine') {
+    await expect(this.row(rotation).getByText(count, { exact: true })).toBeVisible();
+  }
+
+  async launch(path = '/') {
+    await this.page.goto(this.url + path);
+  }
+
+  /** Closes the page with no warning, and opens the app at its start as a phone does. */
+  async killAndRelaunch() {
+    const context = this.page.context();
+    await this.page.close();
+    this.page = await context.newPage();
+    await this.launch();
+  }
+
+  async anotherTab(path = '/') {
+    const tab = new Phone(await this.page.context().newPage(), this.url);
+    await tab.launch(path);
+    return tab;
+  }
+
+  async airplaneMode(on) {
+    await this.page.context().setOffline(on);
+  }
+
+  async waitUntilInstalled() {
+    await this.page.waitForFunction(() => navigator.serviceWorker.controller);
+    await expect
+      .poll(() => this.page.evaluate(async () => (await fetch('/ngsw/state')).text()))
+      .toMatch(/Latest manifest hash: \w{40}/);
+    await expect
+      .poll(() =>
+        this.page.evaluate(async () => {
+          const { hashTable } = await (await fetch('/ngsw.json')).json();
+          const cached = await Promise.all(
+            Object.keys(hashTable).map((url) => caches.match(url, { ignoreVary: true })),
+          );
+          return cached.every(Boolean);
+        }),
+      )
+      .toBe(true);
+  }
+
+  async signIn(learner = 'Maya Lindqvist') {
+    if (this.page.url() === 'about:blank') await this.launch();
+    await this.tap('Sign in with school account');
+    await this.tap(learner);
+    await this.isOn('Your progress');
+    await expect(this.text(/Loading your rotations|Count not loaded/)).toHaveCount(0);
+  }
+
+  async choose({ type = 'Admission history', observer = 'Amara Okafor' } = {}) {
+    await this.tap('Start observation');
+    await this.isOn('Start observation');
+    await this.row('Internal Medicine').getByRole('button').click();
+    await this.row(type).getByRole('button').click();
+    await this.page.getByRole('radio', { name: observer }).click();
+  }
+
+  async handOver(choices = {}) {
+    await this.choose(choices);
+    await this.tap('Hand device to observer');
+    await this.isOn('Observer Mode');
+  }
+
+  async writeFeedback({ wentWell = WENT_WELL, surname = 'Okafor' } = {}) {
+    await this.field('What went well').fill(wentWell);
+    await this.field('What to improve').fill(TO_IMPROVE);
+    await this.tick.check();
+    await this.field('Your surname').fill(surname);
+  }
+
+  async handBack() {
+    await this.tap('Hand back to learner');
+    await this.isOn('Learning plan');
+  }
+
+  async cancelObserverMode() {
+    await this.tap('Cancel');
+    await this.answer('Leave');
+    await this.isOn('Your progress');
+  }
+
+  async getObserved(details = {}) {
+    await this.handOver(details);
+    await this.writeFeedback(details);
+    await this.handBack();
+  }
+
+  async submitPlan(plan = PLAN) {
+    await this.field('Action plan').fill(plan);
+    await this.tap('Submit');
+  }
+
+  async done() {
+    await this.tap('Done');
+    await this.isOn('Your progress');
+  }
+
+  async completeObservation(details = {}) {
+    await this.getObserved(details);
+    await this.submitPlan();
+    await this.done();
+  }
+
+  async openList() {
+    await this.tap('My observations');
+    await this.isOn('My observations');
+  }
+
+  async openRecord(text) {
+    await this.openList();
+    await this.row(text).getByRole('button').click();
+    await this.isOn('Observation');
+  }
+
+  stored() {
+    return this.page.evaluate(() => ({ ...localStorage }));
+  }
+
+  async storedRecords() {
+    const entries = Object.entries(await this.stored());
+    return entries
+      .filter(([key]) => key.includes('/record/'))
+      .map(([, entry]) => JSON.parse(entry).value);
+  }
+}

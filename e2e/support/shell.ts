@@ -1,0 +1,127 @@
+import { readFileSync } from 'node:fs';
+import { phonePage } from '../../scripts/phone-page.js';
+import { Phone } from './phone';
+
+const ORIGIN = 'https://localhost';
+
+/** Stands in for Capacitor's native bridge, from the plugins' documented calls and events. */
+function fakeBridge() {
+  const listeners = new Map();
+  const listening = ['addListener', 'removeListener'];
+  const header = (name, methods) => ({
+    name,
+    methods: methods.map((method) => ({
+      name: method,
+      rtype: method === 'addListener' ? 'callback' : 'promise',
+    })),
+  });
+  window.androidBridge = {};
+  window.emitNative = (name, event) => {
+    for (const { eventName, callback } of listeners.values())
+      if (eventName === name) callback(event);
+  };
+  window.Capacitor = {
+    PluginHeaders: [
+      header('App', [...listening, 'getLaunchUrl', 'minimizeApp']),
+      header('Network', listening),
+      header('Browser', ['open', 'close']),
+      header('Preferences', ['get', 'set', 'remove', 'keys']),
+    ],
+    nativePromise: async (plugin, method, options) =>
+      method === 'removeListener'
+        ? listeners.delete(options.callbackId)
+        : window.callNative(`${plugin}.${method}`, options),
+    nativeCallback: (_plugin, _method, { eventName }, callback) => {
+      const id = crypto.randomUUID();
+      listeners.set(id, { eventName, callback });
+      // The platform holds a launch link for the first listener, besides answering getLaunchUrl.
+      if (eventName === 'appUrlOpen')
+        window.callNative('takeHeldLink').then((link) => link && callback(link));
+      return id;
+    },
+  };
+}
+
+/** The app as a phone runs it: from its own origin, with native storage and a system browser. */
+export class Shell {
+  readonly calls = [];
+  private readonly preferences = new Map();
+  private opened = [];
+  private launchLink;
+  private heldLink;
+
+  constructor(
+    private readonly browser,
+    private readonly context,
+    private readonly serviceUrl,
+  ) {}
+
+  async install() {
+    await this.context.grantPermissions(['local-network-access']);
+    await this.context.route(`${ORIGIN}/**`, (route) => {
+      const { pathname } = new URL(route.request().url());
+      if (pathname.includes('.')) return route.fulfill({ path: `dist/app${pathname}` });
+      const page = phonePage(readFileSync('dist/app/index.html', 'utf8'), this.serviceUrl);
+      return route.fulfill({ contentType: 'text/html', body: page });
+    });
+    await this.context.exposeFunction('callNative', (call, options) => this.answer(call, options));
+    await this.context.addInitScript(fakeBridge);
+    return this;
+  }
+
+  async launch(link?) {
+    await this.phone?.page.close();
+    this.launchLink = this.heldLink = link && { url: link };
+    this.phone = new Phone(await this.context.newPage(), ORIGIN);
+    await this.phone.launch();
+    return this.phone;
+  }
+
+  emit(name, event = {}) {
+    return this.phone.page.evaluate((args) => window.emitNative(...args), [name, event]);
+  }
+
+  pressBack() {
+    return this.phone.page.evaluate(() => document.dispatchEvent(new Event('backbutton')));
+  }
+
+  async startSignIn() {
+    const before = this.opened.length;
+    await this.phone.tap('Sign in with school account');
+    while (this.opened.length === before) await this.phone.page.waitForTimeout(20);
+    return this.opened.at(-1);
+  }
+
+  /** Signs in at the school's page in a separate browser, and returns the link back to the app. */
+  async visitSchool(learner) {
+    const page = await this.browser.newPage();
+    await page.goto(await this.startSignIn());
+    await page.getByRole('button', { name: learner }).click();
+    const link = await page.getByRole('link', { name: 'Return to app' }).getAttribute('href');
+    await page.close();
+    return link;
+  }
+
+  async signIn(learner = 'Maya Lindqvist') {
+    await this.emit('appUrlOpen', { url: await this.visitSchool(learner) });
+    await this.phone.sees('Core rotation');
+  }
+
+  private answer(call, { key, value, url } = {}) {
+    this.calls.push(call);
+    const answers = {
+      'Preferences.get': () => ({ value: this.preferences.get(key) ?? null }),
+      'Preferences.set': () => void this.preferences.set(key, value),
+      'Preferences.remove': () => void this.preferences.delete(key),
+      'Preferences.keys': () => ({ keys: [...this.preferences.keys()] }),
+      'Browser.open': () => void this.opened.push(url),
+      'App.getLaunchUrl': () => this.launchLink,
+      takeHeldLink: () => {
+        const link = this.heldLink;
+        this.heldLink = undefined;
+        return link;
+      },
+    };
+    return answers[call]?.();
+  }
+}

@@ -1,0 +1,125 @@
+import { expect } from '@playwright/test';
+import { observation, PLAN } from './samples';
+import { API, answer, SUBMIT } from './ward-wifi';
+
+const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh';
+const LONG_FEEDBACK = 'You let the patient finish, and checked what she understood. '
+  .repeat(40)
+  .slice(0, 2000);
+
+/** Visits every screen in each of its states, and calls `look` with the state's name. */
+export async function tour({ phone, service, wifi }, look, startAt = '/') {
+  await service.importRoster({
+    'observers.csv': (text) => `${text}obs-09,${LONG_NAME},Featherstonehaugh,faculty,med-1\n`,
+    'rotations.csv': (text) => text.replace('Paediatrics,true,3', 'Paediatrics,true,2'),
+  });
+  const { page } = phone;
+
+  await phone.launch(startAt);
+  await phone.sees('Sign in with school account');
+  await look('sign-in');
+  wifi.on(API, answer(200, '<h1>Guest Wi-Fi</h1>'));
+  await phone.tap('Sign in with school account');
+  await phone.sees('You are offline');
+  await look('sign-in-offline');
+  wifi.mend();
+  await phone.tap('Sign in with school account');
+  await phone.sees('Demo school sign-in');
+  await look('demo-school');
+  await phone.tap('Maya Lindqvist');
+  await phone.seesCount('0 / 5');
+  await phone.openList();
+  await look('list-empty');
+  await phone.tap('Back');
+  await phone.isOn('Your progress');
+
+  const maya = await service.as('s1001');
+  const inPaediatrics = { rotationId: 'paed-1', encounterTypeId: 'paed-history' };
+  await maya.call('/observations', observation({ wentWell: LONG_FEEDBACK, observerId: 'obs-09' }));
+  for (const observerId of ['obs-02', 'obs-02', 'obs-07']) {
+    await maya.call('/observations', observation({ ...inPaediatrics, observerId }));
+  }
+  await phone.tap('Refresh');
+  await phone.seesCount('1 / 5');
+  await look('home');
+
+  await phone.tap('Start observation');
+  await phone.isOn('Start observation');
+  await look('start-rotation');
+  await phone.row('Internal Medicine').getByRole('button').click();
+  await phone.sees('Which encounter?');
+  await look('start-encounter');
+  await phone.row('Admission history').getByRole('button').click();
+  await page.getByRole('radio', { name: LONG_NAME }).click();
+  await look('start-observer');
+  await phone.tap('Hand device to observer');
+  await phone.isOn('Observer Mode');
+  await look('observer');
+  await phone.tap('Hand back to learner');
+  await phone.sees('Write at least 20 characters');
+  await look('observer-faults');
+  await phone.tap('Cancel');
+  await expect(phone.button('Keep writing')).toBeFocused();
+  await look('observer-cancel');
+  await phone.answer('Keep writing');
+  await phone.tap('Comments by domain (optional)');
+  await phone.field('Communication').fill('Good eye contact.');
+  await phone.writeFeedback({ surname: 'Wrong' });
+  for (const warning of ['2 tries left', '1 try left']) {
+    await phone.tap('Hand back to learner');
+    await phone.sees(warning);
+  }
+  await look('observer-mismatch');
+  await phone.tap('Hand back to learner');
+  await phone.sees('Choose a different observer');
+  await look('observer-another');
+  await page.getByRole('radio', { name: 'Amara Okafor' }).click();
+  await phone.tap('Continue with this observer');
+  await phone.writeFeedback();
+  await phone.handBack();
+
+  await look('plan');
+  await phone.field('Action plan').fill(PLAN);
+  await page.getByRole('button', { name: 'Target date' }).click();
+  await page.getByRole('button', { name: /^Today/ }).click();
+  await phone.sees('Clear date');
+  await look('plan-date');
+  wifi.on(SUBMIT, answer(422, { error: 'Observer no longer valid' }));
+  await phone.tap('Submit');
+  await phone.sees('Observer no longer valid');
+  await look('plan-rejected');
+  await phone.tap('Back');
+  await phone.isOn('Your progress');
+
+  wifi.on(API, answer(503, { error: 'Down' }));
+  await phone.getObserved({ type: 'Arterial blood gas' });
+  await phone.submitPlan();
+  await phone.sees('Saved, will send when online');
+  await look('confirmation-queued');
+  await phone.done();
+  await phone.handOver({ type: 'Discharge conversation' });
+  await phone.cancelObserverMode();
+  await look('home-offline');
+  await phone.tap('Sign out');
+  await expect(phone.button('Stay signed in')).toBeFocused();
+  await look('sign-out');
+  await phone.answer('Stay signed in');
+
+  await phone.openList();
+  await look('list');
+  const details = { draft: 'Draft', rejected: 'Rejected', queued: 'Queued', long: LONG_NAME };
+  for (const [name, text] of Object.entries(details)) {
+    await phone.row(text).getByRole('button').click();
+    await phone.isOn('Observation');
+    await look(`detail-${name}`);
+    await phone.tap('Back');
+    await phone.isOn('My observations');
+  }
+
+  wifi.mend();
+  await phone.row('Rejected').getByRole('button').click();
+  await phone.tap('Edit action plan');
+  await phone.tap('Submit');
+  await phone.sees('Observation submitted');
+  await look('confirmation');
+}

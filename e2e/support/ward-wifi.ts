@@ -1,0 +1,98 @@
+import { once } from 'node:events';
+import { createServer, request as forward } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+
+export const API = /^\w+ \/(auth|me|rotations|observations)\b/;
+export const SUBMIT = /^POST \/observations/;
+
+export const answer =
+  (status, body, headers = {}) =>
+  async () => ({
+    status,
+    headers: {
+      'content-type': typeof body === 'string' ? 'text/html' : 'application/json',
+      ...headers,
+    },
+    body: typeof body === 'string' ? body : JSON.stringify(body),
+  });
+
+export const hang = () => new Promise(() => undefined);
+
+/** A gate for a fault to wait at: `arrived` resolves when it does, and `release` lets it on. */
+export function checkpoint() {
+  let arrive, release;
+  const arrived = new Promise((resolve) => (arrive = resolve));
+  const released = new Promise((resolve) => (release = resolve));
+  const wait = () => {
+    arrive();
+    return released;
+  };
+  return { arrived, release, wait };
+}
+
+/** Lets the phone shell, on its own origin, read a made-up answer. */
+const readableBy = ({ headers: { origin } }) =>
+  origin && { 'access-control-allow-origin': origin, 'access-control-expose-headers': '*' };
+
+/** Stands between the browser and the service on loopback, and holds all the fault switches. */
+export class WardWifi {
+  url = '';
+  readonly seen = [];
+  private faults = [];
+  private readonly server = createServer((request, response) => {
+    this.handle(request).then(
+      ({ status, headers, body }) => response.writeHead(status, headers).end(body),
+      () => response.destroy(),
+    );
+  });
+
+  constructor(private readonly serviceUrl) {}
+
+  async start() {
+    await once(this.server.listen(0, '127.0.0.1'), 'listening');
+    this.url = `http://127.0.0.1:${this.server.address().port}`;
+    return this;
+  }
+
+  /** `fault` gets a function that asks the real service, and the request's body. */
+  on(pattern, fault) {
+    this.faults.unshift({ pattern, fault });
+  }
+
+  once(pattern, fault) {
+    this.faults.unshift({ pattern, fault, once: true });
+  }
+
+  mend() {
+    this.faults = [];
+  }
+
+  requests(pattern) {
+    return this.seen.filter(({ line }) => pattern.test(line));
+  }
+
+  stop() {
+    this.server.close();
+    this.server.closeAllConnections();
+  }
+
+  private async handle(request) {
+    const body = await buffer(request);
+    const line = `${request.method} ${request.url}`;
+    this.seen.push({ line, headers: request.headers, body: body.toString() });
+    const askService = (sent = body) => this.askService(request, sent);
+    const match = this.faults.find(({ pattern }) => pattern.test(line));
+    if (match?.once) this.faults = this.faults.filter((fault) => fault !== match);
+    if (!match) return askService();
+    const reply = await match.fault(askService, body.toString());
+    return { ...reply, headers: { ...readableBy(request), ...reply.headers } };
+  }
+
+  private async askService({ method, url, headers }, body) {
+    const options = { method, headers, agent: false };
+    const outgoing = forward(this.serviceUrl() + url, options).end(body);
+    const [reply] = await once(outgoing, 'response');
+    delete reply.headers.connection;
+    return { status: reply.statusCode, headers: reply.headers, body: await buffer(reply) };
+  }
+}
