@@ -25,7 +25,7 @@ function hashOfSources() {
 
 function buildApp() {
   // The report goes to standard error, since `npm pack` prints the tarball's name on the other.
-  execFileSync(process.execPath, ['node_modules/@angular/cli/bin/ng.js', 'build'], {
+  execFileSync(process.execPath, ['node_modules/@angular/cli/bin/ng.js', 'build', 'app'], {
     stdio: ['ignore', 2, 2],
   });
   for (const path of filesIn('dist/app').filter((file) => /\.(js|css|html|json)$/.test(file))) {
