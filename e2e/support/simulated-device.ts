@@ -46,7 +46,8 @@ export class SimulatedDevice {
       api,
       new LearnerStorage(this.storage, learnerId),
     );
-    await workspace.open(NEVER);
+    await workspace.open();
+    void workspace.refresh();
     return workspace;
   }
 

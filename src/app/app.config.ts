@@ -2,15 +2,21 @@ import { ApplicationConfig, inject, provideAppInitializer } from '@angular/core'
 import { provideRouter, RouteReuseStrategy, withRouterConfig } from '@angular/router';
 import { provideServiceWorker } from '@angular/service-worker';
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
-import { provideIonicAngular } from '@ionic/angular/provide';
+import { initialize } from '@ionic/core/components';
 import { routes } from './app.routes';
 import { IN_PHONE_SHELL } from './device/shell';
 import { provideSchoolHttp } from './school/school-http';
 import { Session } from './school/session';
 
+/** What `provideIonicAngular` does, less its modal and popover: 70 kB that this app never shows. */
+function startIonic(): void {
+  document.documentElement.classList.add('ion-ce');
+  initialize({ focusManagerPriority: ['heading'] });
+}
+
 export const appConfig: ApplicationConfig = {
   providers: [
-    provideIonicAngular({ focusManagerPriority: ['heading'] }),
+    provideAppInitializer(startIonic),
     // 'computed' puts the browser's history back as it was when a guard refuses Back.
     provideRouter(routes, withRouterConfig({ canceledNavigationResolution: 'computed' })),
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },

@@ -39,12 +39,14 @@ export class Workspace {
     this.history = new Cached(storage, 'history', Summaries);
   }
 
-  /** Resolves on what the device holds. The service is asked now and on each `wakeUps` event. */
-  async open(wakeUps: Observable<unknown>): Promise<void> {
+  /** Reads what the device holds, and asks nothing of the service. */
+  async open(): Promise<void> {
     this.subscriptions.add(this.store.changedElsewhere.subscribe());
     await Promise.all([this.store.load(), this.rotations.load(), this.history.load()]);
-    this.subscriptions.add(wakeUps.subscribe(() => void this.refresh()));
-    void this.refresh();
+  }
+
+  refreshOn(events: Observable<unknown>): void {
+    this.subscriptions.add(events.subscribe(() => void this.refresh()));
   }
 
   close(): void {

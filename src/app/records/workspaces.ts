@@ -1,5 +1,5 @@
 import { effect, inject, Injectable, signal } from '@angular/core';
-import { merge } from 'rxjs';
+import { asyncScheduler, merge, of, subscribeOn } from 'rxjs';
 import { LearnerStorage } from '../device/learner-storage';
 import { networkChanges } from '../device/network';
 import { askToKeepStorage, DEVICE_STORAGE } from '../device/preferences';
@@ -7,6 +7,8 @@ import { resumes } from '../device/shell';
 import { injectSchoolApi } from '../school/inject-school-api';
 import { Account, Session } from '../school/session';
 import { Workspace } from './workspace';
+
+const FIRST_SCREEN_MS = 500;
 
 /** Keeps one workspace open for whoever is signed in. */
 @Injectable({ providedIn: 'root' })
@@ -36,8 +38,15 @@ export class Workspaces {
   private async openFor({ token, user }: Account): Promise<void> {
     const api = this.apiFor(token);
     const workspace = new Workspace(user, api, new LearnerStorage(this.storage, user.id));
-    await workspace.open(merge(networkChanges(), resumes()));
+    await workspace.open();
     this.latest.set(workspace);
+
+    const wakeUps = merge(of('launch'), networkChanges(), resumes());
+    // With a cache to show, the first screen is drawn before any work on the network begins.
+    const isCached = workspace.rotations.value() && workspace.history.value();
+    workspace.refreshOn(
+      isCached ? wakeUps.pipe(subscribeOn(asyncScheduler, FIRST_SCREEN_MS)) : wakeUps,
+    );
     askToKeepStorage();
   }
 }

@@ -3,11 +3,12 @@ import {
   CanActivateChildFn,
   CanActivateFn,
   CanDeactivateFn,
+  RedirectFunction,
   Router,
   Routes,
 } from '@angular/router';
 import { awaitsPlan } from '../../rules/status';
-import { injectWorkspace } from '../records/workspaces';
+import { injectWorkspace, Workspaces } from '../records/workspaces';
 import { Gate } from './gate';
 import { HomeScreen } from './home/home-screen';
 import type { LearningPlanScreen } from './learning-plan/learning-plan-screen';
@@ -19,11 +20,12 @@ const blockBack: CanDeactivateFn<unknown> = (_screen, _route, _state, { url }) =
   inject(Gate).mayLeaveFor(url);
 
 /** An app that was killed in the middle of a plan reopens on it. */
-const launch: CanActivateFn = () => {
-  const plan = injectWorkspace()
-    .store.records()
-    .find((record) => record.open && awaitsPlan(record));
-  return inject(Router).parseUrl(plan ? `/plan/${plan.id}` : '/home');
+const launch: RedirectFunction = async () => {
+  const workspaces = inject(Workspaces);
+  await workspaces.open();
+  const records = workspaces.current()?.store.records();
+  const plan = records?.find((record) => record.open && awaitsPlan(record));
+  return plan ? `/plan/${plan.id}` : '/home';
 };
 
 const isLockedDraft: CanActivateFn = ({ paramMap }) =>
@@ -39,7 +41,7 @@ export const learnerRoutes: Routes = [
     path: '',
     canActivateChild: [throughGate],
     children: [
-      { path: '', pathMatch: 'full', canActivate: [launch], children: [] },
+      { path: '', pathMatch: 'full', redirectTo: launch },
       { path: 'home', component: HomeScreen },
       {
         path: 'start',
@@ -70,7 +72,7 @@ export const learnerRoutes: Routes = [
         loadComponent: () =>
           import('./my-observations/detail-screen').then((file) => file.DetailScreen),
       },
-      { path: '**', redirectTo: '' },
+      { path: '**', redirectTo: '/home' },
     ],
   },
 ];

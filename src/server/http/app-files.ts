@@ -2,7 +2,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
 const API_PATH = /^\/(auth|me|rotations|observations)\b(?!-)/;
-const HASHED_FILE = /-[A-Z0-9]{8}\.(js|css)/;
+const HASHED_FILE = /\b(main|chunk|styles)-[\w-]{8}\.(js|css)/;
 
 /** Serves the built app, and its index page at each of its screens' addresses. */
 export async function appFiles(service: FastifyInstance, directory: string): Promise<void> {
