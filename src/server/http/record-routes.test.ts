@@ -100,6 +100,23 @@ describe('a learner submits', () => {
     expect(await history(maya)).toEqual([first.body]);
   });
 
+  test('several at once, and each gets its own answer', async () => {
+    const sent = observation();
+    const bodies = [sent, observation({ wentWell: '' }), sent, observation()];
+    const replies = await Promise.all(bodies.map((body) => maya.call('/observations', body)));
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 201, 201, 422]);
+    expect(await history(maya)).toHaveLength(2);
+  });
+
+  test('to a full disk, and is told to try again, not that it is refused or stored', async () => {
+    const pages = service.database.pragma('page_count', { simple: true });
+    service.database.pragma(`max_page_count = ${pages}`);
+    const long = observation({ wentWell: '字'.repeat(2000) });
+    expect((await maya.call('/observations', long)).status).toBe(500);
+    service.database.pragma(`max_page_count = ${pages * 100}`);
+    expect((await maya.call('/observations', long)).status).toBe(201);
+  });
+
   test("under another learner's id, and learns nothing of it", async () => {
     const sent = observation();
     await maya.call('/observations', sent);

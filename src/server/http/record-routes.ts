@@ -1,4 +1,5 @@
 import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
+import type { SharedCommit } from '../database/shared-commit';
 import type { ObservationRecords } from '../observations/observation-records';
 import type { RosterQueries } from '../roster/roster-queries';
 import { sessionOf } from './authentication';
@@ -12,6 +13,7 @@ export function recordRoutes(
   api: FastifyInstance,
   roster: RosterQueries,
   records: ObservationRecords,
+  commits: SharedCommit,
 ): void {
   const ownRotationId = (request: FastifyRequest<InRotation>): string => {
     const rotation = roster.assignedRotation(sessionOf(request).learnerId, request.params.id);
@@ -33,8 +35,9 @@ export function recordRoutes(
     reply.type('application/json').send(records.historyJson(sessionOf(request).learnerId)),
   );
 
-  api.post('/observations', { errorHandler: refuseUnreadableBody }, (request, reply) => {
-    const { json, isNew } = records.submit(sessionOf(request).learnerId, request.body);
+  api.post('/observations', { errorHandler: refuseUnreadableBody }, async (request, reply) => {
+    const { learnerId } = sessionOf(request);
+    const { json, isNew } = await commits.run(() => records.submit(learnerId, request.body));
     return reply
       .code(isNew ? 201 : 200)
       .type('application/json')

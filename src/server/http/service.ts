@@ -1,6 +1,7 @@
 import Fastify, { FastifyInstance } from 'fastify';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
+import { SharedCommit } from '../database/shared-commit';
 import { ObservationRecords } from '../observations/observation-records';
 import { RosterQueries } from '../roster/roster-queries';
 import type { SchoolSignIn } from '../sign-in/school-sign-in';
@@ -48,7 +49,12 @@ export async function createService(parts: ServiceParts): Promise<FastifyInstanc
     await limitRate(api);
     school.addRoutes?.(api);
     signInRoutes(api, new SignInBroker(database, school, roster, clock), sessions);
-    recordRoutes(api, roster, new ObservationRecords(database, roster, clock));
+    recordRoutes(
+      api,
+      roster,
+      new ObservationRecords(database, roster, clock),
+      new SharedCommit(database),
+    );
   });
   return service;
 }

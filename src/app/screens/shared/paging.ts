@@ -1,6 +1,6 @@
 import { computed, linkedSignal, Signal } from '@angular/core';
 
-const PAGE_SIZE = 25;
+const PAGE_SIZE = 15;
 
 /** The first part of a long list, so that drawing it costs the same however long it grows. */
 export class Paging<T> {
