@@ -197,6 +197,16 @@ test('with nothing left to give way, the text stays on screen with an error', as
   await phone.sees('Observation submitted');
 });
 
+test('a full device does not trap the observer', async ({ phone }) => {
+  await phone.signIn();
+  await phone.handOver();
+  await phone.writeFeedback();
+  await phone.sees('Saved on this device');
+  await fillStorage(phone);
+  await phone.cancelObserverMode();
+  expect(await phone.storedRecords()).toMatchObject([{ wentWell: WENT_WELL }]);
+});
+
 test('a corrupt entry is reported and kept, and the others open', async ({ phone, page }) => {
   await phone.signIn();
   await phone.getObserved();

@@ -24,6 +24,7 @@ function fakeBridge() {
     PluginHeaders: [
       header('App', [...listening, 'getLaunchUrl', 'minimizeApp']),
       header('Network', listening),
+      header('SystemBars', ['setStyle']),
       header('Browser', ['open', 'close']),
       header('Preferences', ['get', 'set', 'remove', 'keys']),
     ],

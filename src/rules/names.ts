@@ -53,18 +53,14 @@ export function surnameMatches(surname: string, typed: string): boolean {
   return folded !== '' && folded === foldName(surname);
 }
 
-/** Finds the items whose name holds every word of a query. Each name is folded once, on first use. */
+/** Finds the items whose name holds every word of a query. */
 export function nameSearch<T>(
   items: readonly T[],
   nameOf: (item: T) => string,
 ): (query: string) => readonly T[] {
-  const folded: string[] = [];
+  const names = items.map((item) => foldName(nameOf(item)));
   return (query) => {
-    const words = query.split(/\s+/).map(foldName).filter(Boolean);
-    if (words.length === 0) return items;
-    return items.filter((item, index) => {
-      const name = (folded[index] ??= foldName(nameOf(item)));
-      return words.every((word) => name.includes(word));
-    });
+    const words = query.split(/\s+/).map(foldName);
+    return items.filter((_item, index) => words.every((word) => names[index]?.includes(word)));
   };
 }

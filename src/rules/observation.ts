@@ -50,8 +50,9 @@ export const DeviceRecord = v.object({
   surnameMismatches: v.number(),
   /**
    * Someone is writing in it, so a relaunch returns to it. On a Draft this is Observer Mode's
-   * lock, which lives in the record so that one write changes both status and lock.
+   * lock, which lives in the record so that one write changes both status and lock. Closing
+   * removes it, so that the write fits even on a full device.
    */
-  open: v.boolean(),
+  open: v.optional(v.literal(true)),
 });
 export type DeviceRecord = v.InferOutput<typeof DeviceRecord>;

@@ -28,7 +28,7 @@ const BLANK: Narrative = {
 };
 
 export function isLocked(record: DeviceRecord): boolean {
-  return record.status === 'Draft' && record.open;
+  return record.status === 'Draft' && record.open === true;
 }
 
 export function needsAnotherObserver(record: DeviceRecord): boolean {
@@ -37,6 +37,10 @@ export function needsAnotherObserver(record: DeviceRecord): boolean {
 
 export function awaitsPlan({ status }: Summary): boolean {
   return status === 'FeedbackGiven' || status === 'Rejected';
+}
+
+export function isPlanOpen(record: DeviceRecord): boolean {
+  return awaitsPlan(record) && record.open === true;
 }
 
 /** Still the learner's to resume or delete: neither with the service nor on its way there. */
@@ -72,11 +76,12 @@ export const resume: Change = when((record) => isUnfinished(record) && !record.o
   open: true,
 });
 
-export const cancelObserverMode: Change = when(isLocked, { open: false, observerAttested: false });
-
-export const leavePlan: Change = when((record) => awaitsPlan(record) && record.open, {
-  open: false,
+export const cancelObserverMode: Change = when(isLocked, {
+  open: undefined,
+  observerAttested: false,
 });
+
+export const leavePlan: Change = when(isPlanOpen, { open: undefined });
 
 export function writeFeedback(input: Partial<ObserverInput>): Change {
   return when(isLocked, input);
@@ -109,7 +114,7 @@ export function writePlan(plan: Partial<Plan>): Change {
 
 export const queue: Change = when(
   (record) => awaitsPlan(record) && lengthFault(record.actionPlan, PLAN_LIMIT) === null,
-  { status: 'Queued', serverError: null, open: false },
+  { status: 'Queued', serverError: null, open: undefined },
 );
 
 export function reject(serverError: string): Change {
@@ -118,7 +123,7 @@ export function reject(serverError: string): Change {
 
 /** The service holds the text from here on, so the record shrinks and fits a full device. */
 export function acknowledge(stored: Observation): Change {
-  return when(({ status }) => status !== 'Submitted', { ...stored, ...BLANK, open: false });
+  return when(({ status }) => status !== 'Submitted', { ...stored, ...BLANK, open: undefined });
 }
 
 /** What the service makes of a record that it accepts. */

@@ -1,5 +1,5 @@
 import { App } from '@capacitor/app';
-import { Capacitor } from '@capacitor/core';
+import { Capacitor, SystemBars, SystemBarsStyle } from '@capacitor/core';
 import { Observable } from 'rxjs';
 import { pluginEvents } from './plugin-events';
 
@@ -15,4 +15,10 @@ export function resumes(): Observable<void> {
 
 export function leaveApp(): Promise<void> {
   return App.minimizeApp();
+}
+
+/** Keeps the status bar legible over a page that is dark whatever the system's theme. */
+export function setPageIsDark(isDark: boolean): void {
+  const style = isDark ? SystemBarsStyle.Dark : SystemBarsStyle.Default;
+  if (IN_PHONE_SHELL) void SystemBars.setStyle({ style });
 }

@@ -46,7 +46,7 @@ export class Outbox {
     const reply = await this.api.submit(record);
     try {
       if (reply.kind === 'ok') {
-        await this.submittedText.keep(reply.value);
+        if (!this.stopped) await this.submittedText.keep(reply.value);
         await this.store.change(id, acknowledge(reply.value));
       } else if (reply.kind === 'refused' && reply.status === 422) {
         await this.store.change(id, reject(reply.reason));

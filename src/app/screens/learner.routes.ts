@@ -1,18 +1,33 @@
-import { inject } from '@angular/core';
+import { inject, provideEnvironmentInitializer } from '@angular/core';
 import {
   CanActivateChildFn,
   CanActivateFn,
   CanDeactivateFn,
   RedirectFunction,
+  Route,
   Router,
   Routes,
 } from '@angular/router';
-import { awaitsPlan } from '../../rules/status';
+import { awaitsPlan, isPlanOpen } from '../../rules/status';
 import { injectWorkspace, Workspaces } from '../records/workspaces';
 import { Gate } from './gate';
 import { HomeScreen } from './home/home-screen';
 import type { LearningPlanScreen } from './learning-plan/learning-plan-screen';
 import { asOnlyPage } from './shared/as-only-page';
+
+const SCREENS = {
+  start: () => import('./start-observation/start-screen').then((file) => file.StartScreen),
+  observer: () => import('./observer-mode/observer-screen').then((file) => file.ObserverScreen),
+  plan: () =>
+    import('./learning-plan/learning-plan-screen').then((file) => file.LearningPlanScreen),
+  list: () => import('./my-observations/list-screen').then((file) => file.ListScreen),
+  detail: () => import('./my-observations/detail-screen').then((file) => file.DetailScreen),
+} satisfies Record<string, Route['loadComponent']>;
+
+/** Soon after Home is drawn, so that no tap waits for code, even on a first visit. */
+function preloadScreens(): void {
+  setTimeout(() => void Promise.allSettled(Object.values(SCREENS).map((load) => load())), 700);
+}
 
 const throughGate: CanActivateChildFn = (_route, { url }) => inject(Gate).admit(url);
 
@@ -23,8 +38,7 @@ const blockBack: CanDeactivateFn<unknown> = (_screen, _route, _state, { url }) =
 const launch: RedirectFunction = async () => {
   const workspaces = inject(Workspaces);
   await workspaces.open();
-  const records = workspaces.current()?.store.records();
-  const plan = records?.find((record) => record.open && awaitsPlan(record));
+  const plan = workspaces.current()?.store.records().find(isPlanOpen);
   return plan ? `/plan/${plan.id}` : '/home';
 };
 
@@ -39,38 +53,34 @@ const needsPlan: CanActivateFn = ({ paramMap }) => {
 export const learnerRoutes: Routes = [
   {
     path: '',
+    providers: [provideEnvironmentInitializer(preloadScreens)],
     canActivateChild: [throughGate],
     children: [
       { path: '', pathMatch: 'full', redirectTo: launch },
       { path: 'home', component: HomeScreen },
       {
         path: 'start',
-        loadComponent: () =>
-          import('./start-observation/start-screen').then((file) => file.StartScreen),
+        loadComponent: SCREENS.start,
       },
       {
         path: 'observer/:id',
         canActivate: [isLockedDraft, asOnlyPage],
         canDeactivate: [blockBack],
-        loadComponent: () =>
-          import('./observer-mode/observer-screen').then((file) => file.ObserverScreen),
+        loadComponent: SCREENS.observer,
       },
       {
         path: 'plan/:id',
         canActivate: [needsPlan],
         canDeactivate: [(screen: LearningPlanScreen): Promise<boolean> => screen.leave()],
-        loadComponent: () =>
-          import('./learning-plan/learning-plan-screen').then((file) => file.LearningPlanScreen),
+        loadComponent: SCREENS.plan,
       },
       {
         path: 'my-observations',
-        loadComponent: () =>
-          import('./my-observations/list-screen').then((file) => file.ListScreen),
+        loadComponent: SCREENS.list,
       },
       {
         path: 'my-observations/:id',
-        loadComponent: () =>
-          import('./my-observations/detail-screen').then((file) => file.DetailScreen),
+        loadComponent: SCREENS.detail,
       },
       { path: '**', redirectTo: '/home' },
     ],

@@ -2,6 +2,7 @@ import {
   ChangeDetectionStrategy,
   Component,
   computed,
+  DestroyRef,
   effect,
   ElementRef,
   inject,
@@ -17,6 +18,7 @@ import { NavController } from '@ionic/angular/nav-controller';
 import { DOMAINS, Observer } from '../../../rules/roster';
 import * as status from '../../../rules/status';
 import { COMMENT_LIMIT, FEEDBACK_LIMIT } from '../../../rules/text-limits';
+import { setPageIsDark } from '../../device/shell';
 import { injectWorkspace } from '../../records/workspaces';
 import { Autosave, UNSAVED_TEXT } from '../shared/autosave';
 import { Confirmation } from '../shared/confirmation';
@@ -64,6 +66,9 @@ export class ObserverScreen {
   protected readonly limits = { feedback: FEEDBACK_LIMIT, comment: COMMENT_LIMIT };
 
   constructor() {
+    setPageIsDark(true);
+    inject(DestroyRef).onDestroy(() => setPageIsDark(false));
+
     this.form.showStored();
     this.commentsUnfolded.set(Object.keys(this.form.input().domainComments).length > 0);
     this.form.edits.pipe(takeUntilDestroyed()).subscribe(() => void this.save());

@@ -4,6 +4,7 @@
   <ion-searchbar
     placeholder="Search by name"
     enterkeyhint="search"
+    (ionFocus)="search()"
     (ionInput)="narrow($event.detail.value ?? '')"
   />
   @if (matches.shown().length === 0) {

@@ -21,12 +21,13 @@ export class ObserverPicker {
   readonly observers = input.required<readonly Observer[]>();
   readonly chosen = model<Observer | null>(null);
 
-  private readonly search = computed(() => nameSearch(this.observers(), (one) => one.fullName));
+  /** Built when the search box takes the focus, so that neither the list nor a keystroke waits. */
+  protected readonly search = computed(() => nameSearch(this.observers(), (one) => one.fullName));
 
   protected readonly roles = ROLE_LABELS;
   protected readonly query = signal('');
   protected readonly matches = new Paging(
-    computed(() => this.search()(this.query())),
+    computed(() => (this.query() ? this.search()(this.query()) : this.observers())),
     this.query,
   );
 
