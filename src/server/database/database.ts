@@ -18,7 +18,7 @@ export function openDatabase(path: string): Database {
   return database;
 }
 
-export function migrate(database: Database): void {
+function migrate(database: Database): void {
   const version = (): number => database.pragma('user_version', { simple: true }) as number;
   if (version() > MIGRATIONS.length) {
     throw new UserError(`${database.name} was written by a newer release. Upgrade to open it.`);
