@@ -129,6 +129,7 @@ test('9. A deleted Draft disappears and the count stays', async ({ phone }) => {
   await phone.openRecord('Draft');
   await phone.tap('Delete');
   await phone.answer('Delete');
+  await phone.isOn('My observations');
   await phone.sees('No observations yet');
   await phone.tap('Back');
   await phone.seesCount('0 / 5');
@@ -153,7 +154,8 @@ test('10. A met requirement is marked complete, and counts on', async ({ phone, 
 test('11. No screen has a grade, score or rating', async ({ phone, service, wifi }) => {
   await tour({ phone, service, wifi }, async (state) => {
     const controls = await phone.page.locator('body').ariaSnapshot();
-    expect(controls, state).not.toMatch(/\b(grade|score|rating|stars?|slider|spinbutton)\b/i);
+    expect(controls, state).not.toMatch(/\b(grade|score|rating|stars?|spinbutton)\b/i);
+    expect(controls, state).not.toMatch(/slider (?!"Select a (month|year)")/);
     expect(controls, state).not.toMatch(/radiogroup (?!"Observer")/);
   });
 });

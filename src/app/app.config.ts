@@ -8,7 +8,10 @@ import { IN_PHONE_SHELL } from './device/shell';
 import { provideSchoolHttp } from './school/school-http';
 import { Session } from './school/session';
 
-/** What `provideIonicAngular` does, less its modal and popover: 70 kB that this app never shows. */
+/**
+ * What `provideIonicAngular` does, less its modal and popover: 70 kB that this app never shows.
+ * It must reach the same copy of Ionic's core, so package.json pins both packages to one version.
+ */
 function startIonic(): void {
   document.documentElement.classList.add('ion-ce');
   initialize({ focusManagerPriority: ['heading'] });
