@@ -47,8 +47,12 @@ const spilledText = (page) =>
         .map((part) => part.textContent),
     );
 
-const settled = (page) =>
-  page.evaluate(() => Promise.allSettled(document.getAnimations().map(({ finished }) => finished)));
+async function settled(phone) {
+  await phone.keyboardSettles();
+  await phone.page.evaluate(() =>
+    Promise.allSettled(document.getAnimations().map(({ finished }) => finished)),
+  );
+}
 
 for (const [mode, userAgent] of Object.entries(MODES)) {
   for (const colorScheme of ['light', 'dark']) {
@@ -62,7 +66,7 @@ for (const [mode, userAgent] of Object.entries(MODES)) {
       }) => {
         test.slow();
         await tour({ phone, service, wifi }, async (state) => {
-          await settled(phone.page);
+          await settled(phone);
           expect
             .soft(await axeFaults(phone.page), state)
             .toEqual(state === 'plan-date' ? IONIC_FAULTS : []);
@@ -76,6 +80,7 @@ for (const [mode, userAgent] of Object.entries(MODES)) {
     test.use({ userAgent, viewport: { width: 320, height: 568 } });
 
     test('no text is cut off at 200%', async ({ phone, page, service, wifi }) => {
+      test.slow();
       await page.addInitScript(() =>
         addEventListener(
           'DOMContentLoaded',
@@ -83,7 +88,7 @@ for (const [mode, userAgent] of Object.entries(MODES)) {
         ),
       );
       await tour({ phone, service, wifi }, async (state) => {
-        await settled(page);
+        await settled(phone);
         expect.soft(await spilledText(page), state).toEqual([]);
       });
     });

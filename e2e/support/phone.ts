@@ -34,8 +34,22 @@ export class Phone {
     return this.page.getByRole('alertdialog');
   }
 
+  /** On iOS, Ionic shows a copy of a focused field while it scrolls it clear of the keyboard. */
+  async keyboardSettles() {
+    if ((await this.page.locator('html.plt-ios .box:focus-within, .cloned-input').count()) === 0)
+      return;
+    await this.page.waitForTimeout(300);
+    await expect(this.page.locator('.cloned-input')).toHaveCount(0);
+  }
+
   async tap(name) {
+    await this.keyboardSettles();
     await this.button(name).click();
+  }
+
+  async write(name, text) {
+    await this.field(name).fill(text);
+    await this.keyboardSettles();
   }
 
   async answer(name) {
@@ -120,10 +134,10 @@ export class Phone {
   }
 
   async writeFeedback({ wentWell = WENT_WELL, surname = 'Okafor' } = {}) {
-    await this.field('What went well').fill(wentWell);
-    await this.field('What to improve').fill(TO_IMPROVE);
+    await this.write('What went well', wentWell);
+    await this.write('What to improve', TO_IMPROVE);
     await this.tick.check();
-    await this.field('Your surname').fill(surname);
+    await this.write('Your surname', surname);
   }
 
   async handBack() {
@@ -144,7 +158,7 @@ export class Phone {
   }
 
   async submitPlan(plan = PLAN) {
-    await this.field('Action plan').fill(plan);
+    await this.write('Action plan', plan);
     await this.tap('Submit');
   }
 

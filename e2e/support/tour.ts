@@ -63,11 +63,12 @@ export async function tour({ phone, service, wifi }, look, startAt = '/') {
   await look('observer-cancel');
   await phone.answer('Keep writing');
   await phone.tap('Comments by domain (optional)');
-  await phone.field('Communication').fill('Good eye contact.');
+  await phone.write('Communication', 'Good eye contact.');
   await phone.writeFeedback({ surname: 'Wrong' });
   for (const warning of ['2 tries left', '1 try left']) {
     await phone.tap('Hand back to learner');
     await phone.sees(warning);
+    await expect(page.locator('.faulty:focus-within')).toBeVisible();
   }
   await look('observer-mismatch');
   await phone.tap('Hand back to learner');
@@ -79,7 +80,7 @@ export async function tour({ phone, service, wifi }, look, startAt = '/') {
   await phone.handBack();
 
   await look('plan');
-  await phone.field('Action plan').fill(PLAN);
+  await phone.write('Action plan', PLAN);
   await page.getByRole('button', { name: 'Target date' }).click();
   await page.getByRole('button', { name: /^Today/ }).click();
   await phone.sees('Clear date');
@@ -95,6 +96,7 @@ export async function tour({ phone, service, wifi }, look, startAt = '/') {
   await phone.getObserved({ type: 'Arterial blood gas' });
   await phone.submitPlan();
   await phone.sees('Saved, will send when online');
+  await expect(phone.text('Saved, will send when online')).toBeInViewport({ ratio: 1 });
   await look('confirmation-queued');
   await phone.done();
   await phone.handOver({ type: 'Discharge conversation' });

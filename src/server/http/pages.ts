@@ -15,7 +15,7 @@ export function sendPage(reply: FastifyReply, title: string, bodyHtml: string): 
   <style>
     :root { color-scheme: light dark; font: 1.0625rem/1.45 system-ui, sans-serif }
     main { max-width: 26rem; margin: 3rem auto; padding: 0 16px; overflow-wrap: anywhere }
-    h1 { font-size: 1.6rem; line-height: 1.2 }
+    h1 { font-size: 1.5rem; line-height: 1.2 }
     a, button { display: block; box-sizing: border-box; width: 100%; margin: 12px 0;
       padding: 14px; border: 0; border-radius: 12px; background: #0b5cd5; color: #fff;
       font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer }

@@ -9,7 +9,7 @@
     <p class="centred">This observation has been deleted</p>
   } @else if (editing) {
     @if (current.serverError; as reason) {
-      <app-rejection-notice [reason]="reason" />
+      <app-rejection-notice appTakesFocus [reason]="reason" />
     }
     <p class="secondary">{{ current.rotationName }} · {{ current.encounterTypeName }}</p>
     <h2>Feedback from {{ current.observerName }}</h2>

@@ -15,6 +15,7 @@ import { injectFaultFocus } from '../shared/field-fault';
 import { PageHeader } from '../shared/page-header';
 import { RejectionNotice } from '../shared/rejection-notice';
 import { SaveFailure } from '../shared/save-failure';
+import { TakesFocus } from '../shared/takes-focus';
 import { textControl, TextField } from '../shared/text-field';
 import { SubmitConfirmation } from './submit-confirmation';
 import { TargetDate } from './target-date';
@@ -29,6 +30,7 @@ import { TargetDate } from './target-date';
     RejectionNotice,
     SaveFailure,
     SubmitConfirmation,
+    TakesFocus,
     TargetDate,
     TextField,
   ],

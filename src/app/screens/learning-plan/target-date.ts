@@ -20,17 +20,24 @@ const YEARS_AHEAD = 2;
     ion-datetime {
       --background: var(--surface);
       --wheel-fade-background-rgb: var(--surface-rgb);
+      --day: min(44px, (100vw - 64px) / 7);
       max-width: none;
+      overflow-wrap: normal;
     }
     ion-datetime::part(calendar-day) {
-      width: min(44px, 12.5vw);
-      min-width: 0;
-      height: min(44px, 12.5vw);
-      font-size: min(1.0625rem, 22px);
+      width: var(--day);
+      min-width: var(--day);
+      height: var(--day);
     }
     ion-datetime::part(navigation-button) {
       min-width: 44px;
       min-height: 44px;
+    }
+    /* Seven columns cannot grow as far as the text around them. */
+    ion-datetime::part(calendar-day),
+    ion-datetime::part(month-year-button),
+    ion-datetime::part(navigation-button) {
+      font-size: min(1rem, 20px);
     }
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input, output, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonFooter } from '@ionic/angular/ion-footer';
 import type { DeviceRecord } from '../../../rules/observation';
 import type { Observer } from '../../../rules/roster';
 import { injectWorkspace } from '../../records/workspaces';
@@ -9,30 +11,28 @@ import { TakesFocus } from '../shared/takes-focus';
 /** Takes the form's place after the third surname mismatch. */
 @Component({
   selector: 'app-another-observer',
-  imports: [IonButton, ObserverPicker, TakesFocus],
+  imports: [IonButton, IonContent, IonFooter, ObserverPicker, TakesFocus],
   template: `
-    <h2 appTakesFocus>Choose a different observer</h2>
-    <p class="notice bad" role="alert">
-      The surname did not match three times. The feedback written so far is kept.
-    </p>
-    <app-observer-picker [observers]="others()" [(chosen)]="chosen" />
+    <ion-content
+      ><h2 appTakesFocus>Choose a different observer</h2>
+      <p class="notice bad" role="alert">
+        The surname did not match three times. The feedback written so far is kept.
+      </p>
+      <app-observer-picker [observers]="others()" [(chosen)]="chosen" />
+    </ion-content>
     @let observer = chosen();
-    <div class="actions">
+    <ion-footer>
       <ion-button expand="block" [disabled]="!observer" (click)="observer && picked.emit(observer)">
         Continue with this observer
       </ion-button>
-    </div>
+    </ion-footer>
   `,
   styles: `
-    h2 {
-      scroll-margin-top: 100vh;
+    :host {
+      display: contents;
     }
-    .actions {
-      position: sticky;
-      bottom: -24px;
-      margin: 0;
-      padding: 12px 0;
-      background: var(--ground);
+    h2 {
+      margin-top: 0;
     }
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,

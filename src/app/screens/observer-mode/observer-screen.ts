@@ -101,7 +101,7 @@ export class ObserverScreen {
   protected async continueWith(observer: Observer): Promise<void> {
     this.form.clearAttestation();
     await this.save(status.replaceObserver(observer));
-    this.page.querySelector<HTMLElement>('.banner')?.focus();
+    this.page.querySelector('h1')?.focus();
   }
 
   protected async cancel(): Promise<void> {

@@ -18,7 +18,7 @@ import { chevronBack } from 'ionicons/icons';
           </ion-button>
         }
         <ion-title>
-          <h1>{{ heading() }}</h1>
+          <h1 tabindex="-1">{{ heading() }}</h1>
         </ion-title>
         <div slot="end"><ng-content /></div>
       </ion-toolbar>

@@ -18,9 +18,7 @@
           <button type="button" class="row" (click)="rotationId.set(rotation.id)">
             <span class="row-text">
               {{ rotation.name }}
-              <span class="secondary">
-                {{ formatDay(rotation.startDate) }} – {{ formatDay(rotation.endDate) }}
-              </span>
+              <span class="secondary"> Until {{ formatDay(rotation.endDate) }} </span>
             </span>
           </button>
         </li>

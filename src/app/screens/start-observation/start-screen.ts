@@ -38,7 +38,6 @@ import { TakesFocus } from '../shared/takes-focus';
   styles: `
     h2 {
       margin: 4px 0 16px;
-      scroll-margin-top: 100vh;
     }
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
