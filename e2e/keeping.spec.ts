@@ -289,6 +289,11 @@ test("a page that Back revives from the browser's cache is locked too", async ({
     ignoreDefaultArgs: ['--disable-back-forward-cache'],
   });
   const phone = new Phone(await browser.newPage(), wifi.url);
+  await phone.page.addInitScript(() => {
+    // Chromium replays missed storage events to a revived page, and no standard says it must.
+    addEventListener('storage', (event) => event.stopImmediatePropagation());
+    addEventListener('pageshow', ({ persisted }) => persisted && (sessionStorage.revived = 'yes'));
+  });
   await phone.signIn();
   await phone.completeObservation();
   await phone.openRecord('Submitted');
@@ -298,5 +303,6 @@ test("a page that Back revives from the browser's cache is locked too", async ({
   await phone.page.waitForTimeout(1000);
   await phone.isOn('Observer Mode');
   await expect(phone.page.getByText(WENT_WELL)).toHaveCount(0);
+  expect(await phone.page.evaluate(() => sessionStorage.revived)).toBe('yes');
   await browser.close();
 });

@@ -190,6 +190,8 @@ class Ward {
     for (const { id, wentWell, toImprove, plans } of written) {
       const kept = stored.find((record) => record.id === id) ?? this.app.store.get(id);
       expect(kept).toMatchObject({ wentWell, toImprove, learnerId: learner });
+      // Only the refusal that a step made up may ever show: a resend is never one.
+      expect([null, 'No']).toContain(this.app.store.get(id).serverError);
       if (plans) expect(plans).toContain(kept.actionPlan);
       if (plans) expect(['Submitted', 'Rejected']).toContain(kept.status);
     }
