@@ -36,7 +36,7 @@ import { chevronBack } from 'ionicons/icons';
     }
     ion-title.md {
       padding-inline: 16px 0;
-      font-size: min(1.25rem, 24px);
+      font-size: min(1.25rem, 24px, 6vw);
     }
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
