@@ -3,8 +3,11 @@ import { expect, test } from './support/fixtures';
 import { withoutRow } from './support/samples';
 import { answer, API, checkpoint, hang, SUBMIT } from './support/ward-wifi';
 
-const tapThrice = (phone, name) =>
-  phone.button(name).evaluate((button) => [1, 2, 3].forEach(() => button.click()));
+async function tapThrice(phone, name) {
+  // Ionic enables a button a frame after it is told to, and a scripted click does not wait.
+  await expect(phone.button(name)).toBeEnabled();
+  await phone.button(name).evaluate((button) => [1, 2, 3].forEach(() => button.click()));
+}
 
 test('three fast taps make one record', async ({ phone, service, wifi }) => {
   await phone.signIn();
