@@ -22,12 +22,6 @@
         See why in My observations.
       </p>
     }
-    @if (toFinishCount(); as count) {
-      <p class="notice waiting">
-        <strong>{{ counted(count, 'observation') }} to finish</strong>
-        Resume from My observations.
-      </p>
-    }
   </div>
 
   @if (rows(); as rows) {

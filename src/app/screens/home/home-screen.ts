@@ -6,7 +6,6 @@ import { IonRefresher } from '@ionic/angular/ion-refresher';
 import { IonRefresherContent } from '@ionic/angular/ion-refresher-content';
 import { NavController } from '@ionic/angular/nav-controller';
 import { progressOf } from '../../../rules/progress';
-import { isUnfinished } from '../../../rules/status';
 import { injectWorkspace } from '../../records/workspaces';
 import { DeviceNotices } from '../shared/device-notices';
 import { counted } from '../shared/labels';
@@ -54,11 +53,8 @@ export class HomeScreen {
       progress: progressOf(rotation, this.workspace.observations()),
     })),
   );
-  private readonly unfinished = computed(() => this.workspace.observations().filter(isUnfinished));
+  /** A refusal can arrive long after Submit, and would otherwise pass unseen. */
   protected readonly rejectedCount = computed(
-    () => this.unfinished().filter(({ status }) => status === 'Rejected').length,
-  );
-  protected readonly toFinishCount = computed(
-    () => this.unfinished().length - this.rejectedCount(),
+    () => this.workspace.observations().filter(({ status }) => status === 'Rejected').length,
   );
 }

@@ -23,7 +23,5 @@
   }
   @if (showsCount() && own.complete) {
     <span class="tag good">Complete</span>
-  } @else if (countIsKnown() && own.required === 0 && own.completed > 0) {
-    <span class="tag">{{ own.completed }} submitted</span>
   }
 </div>
