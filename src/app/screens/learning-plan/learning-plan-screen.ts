@@ -1,5 +1,4 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
-import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { FormControl, FormGroup } from '@angular/forms';
 import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
@@ -9,6 +8,7 @@ import { awaitsPlan, leavePlan, resume, writePlan } from '../../../rules/status'
 import { PLAN_LIMIT } from '../../../rules/text-limits';
 import { injectWorkspace } from '../../records/workspaces';
 import { Autosave, UNSAVED_TEXT } from '../shared/autosave';
+import { bindToRecord } from '../shared/bind-to-record';
 import { Confirmation } from '../shared/confirmation';
 import { FeedbackView } from '../shared/feedback-view';
 import { injectFaultFocus } from '../shared/field-fault';
@@ -52,7 +52,6 @@ export class LearningPlanScreen {
   private readonly navigation = inject(NavController);
   private readonly confirmation = inject(Confirmation);
   private readonly focusFirstFault = injectFaultFocus();
-  private filling = false;
 
   protected readonly record = computed(() => this.store.get(this.id));
   protected readonly awaitsPlan = awaitsPlan;
@@ -65,15 +64,9 @@ export class LearningPlanScreen {
   });
 
   constructor() {
-    this.showStored();
-    this.form.valueChanges.pipe(takeUntilDestroyed()).subscribe(() => {
-      if (this.filling) return;
-      const plan = this.form.getRawValue();
-      void this.autosave.track(this.store.change(this.id, resume, writePlan(plan)));
-    });
-    this.store.changedElsewhere.pipe(takeUntilDestroyed()).subscribe((id) => {
-      if (id === this.id && this.autosave.state() !== 'failed') this.showStored();
-    });
+    bindToRecord(this.form, this.id, this.autosave, () =>
+      this.autosave.track(this.store.change(this.id, resume, writePlan(this.form.getRawValue()))),
+    );
   }
 
   /** The route asks this before every way out. */
@@ -97,11 +90,5 @@ export class LearningPlanScreen {
 
   protected async goHome(): Promise<void> {
     await this.navigation.navigateRoot('/home', { replaceUrl: true });
-  }
-
-  private showStored(): void {
-    this.filling = true;
-    this.form.reset(this.record());
-    this.filling = false;
   }
 }

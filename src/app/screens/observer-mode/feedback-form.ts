@@ -1,7 +1,6 @@
 import { computed, Signal, signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { FormControl, FormGroup, ValidationErrors, Validators } from '@angular/forms';
-import { filter } from 'rxjs';
 import { surnameMatches } from '../../../rules/names';
 import type { DeviceRecord } from '../../../rules/observation';
 import { Domain, DOMAINS } from '../../../rules/roster';
@@ -30,8 +29,6 @@ export class FeedbackForm {
     nonNullable: true,
     validators: ({ value }) => this.checkSurname(value as string),
   });
-  /** What the person types, without what `showStored` puts in. */
-  readonly edits = this.fields.valueChanges.pipe(filter(() => !this.filling));
   readonly attempted = signal(false);
   /** Set only at hand-back. Judged while typing, the field would give guesses away uncounted. */
   readonly surnameFault = signal<string | null>(null);
@@ -41,20 +38,12 @@ export class FeedbackForm {
     this.attempted() && this.tick() !== 'VALID' ? 'Tick the box to confirm' : null,
   );
 
-  private filling = false;
-
   constructor(private readonly record: Signal<DeviceRecord | undefined>) {}
 
   input(): ObserverInput {
     const { domainComments, ...rest } = this.fields.getRawValue();
     const written = Object.entries(domainComments).filter(([, text]) => text !== '');
     return { ...rest, domainComments: Object.fromEntries(written) };
-  }
-
-  showStored(): void {
-    this.filling = true;
-    this.fields.reset(this.record());
-    this.filling = false;
   }
 
   showFaults(): void {

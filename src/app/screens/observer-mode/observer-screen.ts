@@ -8,7 +8,6 @@ import {
   inject,
   signal,
 } from '@angular/core';
-import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { ReactiveFormsModule } from '@angular/forms';
 import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
@@ -21,6 +20,7 @@ import { COMMENT_LIMIT, FEEDBACK_LIMIT } from '../../../rules/text-limits';
 import { setPageIsDark } from '../../device/shell';
 import { injectWorkspace } from '../../records/workspaces';
 import { Autosave, UNSAVED_TEXT } from '../shared/autosave';
+import { bindToRecord } from '../shared/bind-to-record';
 import { Confirmation } from '../shared/confirmation';
 import { FieldFault, injectFaultFocus } from '../shared/field-fault';
 import { DOMAIN_LABELS } from '../shared/labels';
@@ -69,12 +69,8 @@ export class ObserverScreen {
     setPageIsDark(true);
     inject(DestroyRef).onDestroy(() => setPageIsDark(false));
 
-    this.form.showStored();
+    bindToRecord(this.form.fields, this.id, this.autosave, () => this.save());
     this.commentsUnfolded.set(Object.keys(this.form.input().domainComments).length > 0);
-    this.form.edits.pipe(takeUntilDestroyed()).subscribe(() => void this.save());
-    this.workspace.store.changedElsewhere.pipe(takeUntilDestroyed()).subscribe((id) => {
-      if (id === this.id && this.autosave.state() !== 'failed') this.form.showStored();
-    });
 
     // The stored lock decides when to leave, whether this tab lifted it or another did.
     const exit = computed(() => {
