@@ -8,6 +8,7 @@ const TIMEOUT_SECONDS = 10;
 export class OpenIdSchool implements SchoolSignIn {
   private readonly callback: string;
   private discovery: Promise<openid.Configuration> | null = null;
+  private provider: openid.Configuration | null = null;
 
   constructor(private readonly settings: SchoolSettings) {
     this.callback = new URL('/auth/callback', settings.publicUrl).href;
@@ -15,8 +16,8 @@ export class OpenIdSchool implements SchoolSignIn {
 
   async loginAddress({ state, verifier }: SchoolLeg): Promise<string> {
     // Asked afresh, so that a provider that is down fails in the app and not on a browser error.
-    const provider = await this.discover();
-    return openid.buildAuthorizationUrl(provider, {
+    this.provider = await this.discover();
+    return openid.buildAuthorizationUrl(this.provider, {
       redirect_uri: this.callback,
       scope: this.settings.learnerClaim === 'email' ? 'openid email' : 'openid profile',
       // Otherwise the school's cookie signs the next user of a shared tablet in as the last.
@@ -28,7 +29,8 @@ export class OpenIdSchool implements SchoolSignIn {
   }
 
   async accountFrom(answer: URLSearchParams, { state, verifier }: SchoolLeg): Promise<string> {
-    const provider = await this.discover();
+    // Known from the start of the sign-in, unless the service has restarted since.
+    const provider = this.provider ?? (await this.discover());
     const tokens = await openid.authorizationCodeGrant(
       provider,
       new URL(`${this.callback}?${answer.toString()}`),
