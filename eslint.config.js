@@ -16,7 +16,7 @@ const ionicRoot = {
   regex: '^@ionic/angular$',
   message: 'Import each part by its own path, or the whole library lands in the bundle.',
 };
-const moment = { regex: '^moment$', message: 'Only rules/days.ts imports moment.' };
+const moment = { regex: '^moment$', message: 'The app reaches moment through rules/days.ts.' };
 const frameworks = { regex: '^(@|node:|rxjs|fastify)', message: 'Rules are pure.' };
 
 const forbid = (files, ...patterns) => ({
@@ -59,7 +59,7 @@ export default defineConfig(
   },
   forbid('src/rules/**/*.ts', folders('app', 'server'), frameworks, moment),
   forbid('src/rules/days.ts', folders('app', 'server'), frameworks),
-  forbid('src/server/**/*.ts', folders('app', 'e2e'), capacitor, moment),
+  forbid('src/server/**/*.ts', folders('app', 'e2e'), capacitor),
   forbid('src/app/**/*.ts', outsideApp, capacitor, http, moment),
   forbid('src/app/records/**/*.ts', outsideApp, folders('screens'), capacitor, http, moment),
   forbid('src/app/school/**/*.ts', outsideApp, folders('screens', 'records'), capacitor, moment),

@@ -29,6 +29,7 @@ Environment:
   OIDC_CLIENT_ID       This service's registration there, with the redirect
   OIDC_CLIENT_SECRET     address PUBLIC_URL/auth/callback (both required)
   OIDC_LEARNER_CLAIM   Claim that holds the roster's learner id (sub)
+  OIDC_SCOPE           Scopes to ask for (openid profile; openid email for that claim)
   TRUST_PROXY          Addresses of reverse proxies, separated by commas (none)`;
 
 async function run(): Promise<void> {

@@ -32,7 +32,7 @@ export async function browserProtections(service: FastifyInstance): Promise<void
   await service.register(cors, {
     origin: SHELL_ORIGINS,
     methods: ['GET', 'POST'],
-    exposedHeaders: ['Retry-After', 'Date'],
+    exposedHeaders: ['Retry-After', 'Date', 'ETag'],
     maxAge: 7200,
   });
 }

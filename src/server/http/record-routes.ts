@@ -2,6 +2,7 @@ import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import type { SharedCommit } from '../database/shared-commit';
 import type { ObservationRecords } from '../observations/observation-records';
 import type { RosterQueries } from '../roster/roster-queries';
+import { userOf } from '../sign-in/sign-in-broker';
 import { sessionOf } from './authentication';
 import { Refusal } from './refusal';
 
@@ -20,6 +21,8 @@ export function recordRoutes(
     if (!rotation) throw new Refusal(404, 'No such rotation is assigned to you', 'id');
     return rotation.id;
   };
+
+  api.get('/me', (request) => userOf(roster, sessionOf(request).learnerId));
 
   api.get('/me/rotations', (request) => roster.rotationsOf(sessionOf(request).learnerId));
 

@@ -1,3 +1,5 @@
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
 import Fastify, { FastifyInstance } from 'fastify';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
@@ -45,6 +47,9 @@ export async function createService(parts: ServiceParts): Promise<FastifyInstanc
       reply.header('cache-control', 'no-store');
       done();
     });
+    // No cache may keep feedback, so it is the app that keeps the tag and sends it back.
+    await api.register(etag, { weak: true });
+    await api.register(compress, { globalDecompression: false });
     await authenticate(api, sessions);
     await limitRate(api);
     school.addRoutes?.(api);

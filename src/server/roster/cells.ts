@@ -1,6 +1,7 @@
 import * as v from 'valibot';
-import { formatDay, possibleDays } from '../../rules/days';
+import { formatDay } from '../../rules/days';
 import { foldName } from '../../rules/names';
+import { possibleDays } from './date-spellings';
 
 /** Reads one cell as people type it. An issue's message follows the column's name and the value. */
 export type Cell<T> = v.GenericSchema<string, T>;

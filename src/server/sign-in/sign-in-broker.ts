@@ -73,7 +73,11 @@ export class SignInBroker {
   redeem(code: string, verifier: string): User | null {
     const grant = this.codes.take(code);
     if (grant?.challenge !== challengeFor(verifier)) return null;
-    const id = grant.learnerId;
-    return this.roster.learner(id) ?? { id, displayName: id, programmeYear: null };
+    return userOf(this.roster, grant.learnerId);
   }
+}
+
+/** An account that is not on the roster goes by its id. */
+export function userOf(roster: RosterQueries, id: string): User {
+  return roster.learner(id) ?? { id, displayName: id, programmeYear: null };
 }
