@@ -17,6 +17,10 @@ const ionicRoot = {
   message: 'Import each part by its own path, or the whole library lands in the bundle.',
 };
 const moment = { regex: '^moment$', message: 'The app reaches moment through rules/days.ts.' };
+const webServer = {
+  regex: '(^|/)http/|^@?fastify',
+  message: 'Only http/ and the entry points know of the web server.',
+};
 const frameworks = { regex: '^(@|node:|rxjs|fastify)', message: 'Rules are pure.' };
 
 const forbid = (files, ...patterns) => ({
@@ -25,6 +29,7 @@ const forbid = (files, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [ionicRoot, ...patterns] }] },
 });
 const outsideApp = folders('server', 'e2e');
+const outsideServer = folders('app', 'e2e');
 
 export default defineConfig(
   { ignores: ['dist', 'android', 'ios', '.angular', 'test-results', 'data'] },
@@ -59,7 +64,8 @@ export default defineConfig(
   },
   forbid('src/rules/**/*.ts', folders('app', 'server'), frameworks, moment),
   forbid('src/rules/days.ts', folders('app', 'server'), frameworks),
-  forbid('src/server/**/*.ts', folders('app', 'e2e'), capacitor),
+  forbid('src/server/**/*.ts', outsideServer, capacitor, webServer),
+  forbid('src/server/{http/**/*,cli,serve}.ts', outsideServer, capacitor),
   forbid('src/app/**/*.ts', outsideApp, capacitor, http, moment),
   forbid('src/app/records/**/*.ts', outsideApp, folders('screens'), capacitor, http, moment),
   forbid('src/app/school/**/*.ts', outsideApp, folders('screens', 'records'), capacitor, moment),

@@ -2,7 +2,7 @@ import jwt from '@fastify/jwt';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { User } from '../../rules/roster';
 import type { Session, Sessions } from '../sign-in/sessions';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 
 declare module 'fastify' {
   interface FastifyRequest {

@@ -4,7 +4,7 @@ import type { ObservationRecords } from '../observations/observation-records';
 import type { RosterQueries } from '../roster/roster-queries';
 import { userOf } from '../sign-in/sign-in-broker';
 import { sessionOf } from './authentication';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 
 interface InRotation {
   Params: { id: string };

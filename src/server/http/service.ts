@@ -6,11 +6,13 @@ import type { Database } from '../database/database';
 import { SharedCommit } from '../database/shared-commit';
 import { ObservationRecords } from '../observations/observation-records';
 import { RosterQueries } from '../roster/roster-queries';
+import { DemoSchool } from '../sign-in/demo-school';
 import type { SchoolSignIn } from '../sign-in/school-sign-in';
 import { Sessions } from '../sign-in/sessions';
 import { SignInBroker } from '../sign-in/sign-in-broker';
 import { appFiles } from './app-files';
 import { authenticate } from './authentication';
+import { demoPage } from './demo-page';
 import { BODY_LIMIT_BYTES, browserProtections, limitRate } from './protections';
 import { recordRoutes } from './record-routes';
 import { replyWithError } from './refusal';
@@ -52,7 +54,7 @@ export async function createService(parts: ServiceParts): Promise<FastifyInstanc
     await api.register(compress, { globalDecompression: false });
     await authenticate(api, sessions);
     await limitRate(api);
-    school.addRoutes?.(api);
+    if (school instanceof DemoSchool) demoPage(api, roster);
     signInRoutes(api, new SignInBroker(database, school, roster, clock), sessions);
     recordRoutes(
       api,

@@ -5,7 +5,7 @@ import { AppRequest, SignInBroker } from '../sign-in/sign-in-broker';
 import type { Sessions } from '../sign-in/sessions';
 import { sessionOf, tokenFor } from './authentication';
 import { escapeHtml, sendPage } from './pages';
-import { parseOrRefuse, Refusal } from './refusal';
+import { parseOrRefuse, Refusal } from '../refusal';
 
 const Text = v.string('Must be text');
 const Exchange = v.object({ code: Text, code_verifier: Text }, 'Required');

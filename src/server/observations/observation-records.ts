@@ -6,12 +6,12 @@ import { accept } from '../../rules/status';
 import { Submission } from '../../rules/submission';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
-import { parseOrRefuse, Refusal } from '../http/refusal';
+import { parseOrRefuse, Refusal } from '../refusal';
 import type { RosterQueries } from '../roster/roster-queries';
 
 const Identified = v.pick(Submission, ['id']);
 
-/** A submitted observation never changes, so each is stored as the JSON that the API returns. */
+/** Each observation is stored as the JSON that the API returns, so a read parses nothing. */
 export class ObservationRecords {
   private readonly byId: Statement<[string], { learnerId: string; document: string }>;
   private readonly byLearner: Statement<[string], string>;

@@ -1,5 +1,3 @@
-import type { FastifyInstance } from 'fastify';
-
 /** The secrets that guard one trip from the service to the school and back. */
 export interface SchoolLeg {
   readonly state: string;
@@ -11,5 +9,4 @@ export interface SchoolSignIn {
   loginAddress(leg: SchoolLeg): Promise<string>;
   /** The account that signed in. Rejects unless the school vouches for one. */
   accountFrom(answer: URLSearchParams, leg: SchoolLeg): Promise<string>;
-  addRoutes?(api: FastifyInstance): void;
 }
