@@ -4,6 +4,7 @@ import { launchOptions } from './scripts/find-browser.js';
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
+  globalSetup: './scripts/before-tests.js',
   fullyParallel: true,
   forbidOnly: true,
   workers: '75%',

@@ -1,6 +1,8 @@
 // Makes dist/phone, which `cap sync` copies into the Android and iOS projects.
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { phonePage } from './phone-page.js';
+import { tsImport } from 'tsx/esm/api';
+
+const { phonePage } = await tsImport('./phone-page.ts', import.meta.url);
 
 const service = URL.parse(process.env.SERVICE_URL ?? '');
 if (service?.protocol !== 'https:' || service.href !== `${service.origin}/`) {

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { phonePage } from '../../scripts/phone-page.js';
+import { phonePage } from '../../scripts/phone-page';
 import { Phone } from './phone';
 
 const ORIGIN = 'https://localhost';

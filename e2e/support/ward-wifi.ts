@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { createServer, request as forward } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { API_PATH } from '../../src/rules/api-path';
 
-export const API = /^\w+ \/(auth|me|rotations|observations)\b/;
+export const API = new RegExp(API_PATH.source.replace('^', '^\\w+ '));
 export const SUBMIT = /^POST \/observations/;
 
 export const answer =

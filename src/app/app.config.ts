@@ -1,4 +1,4 @@
-import { ApplicationConfig, inject, provideAppInitializer } from '@angular/core';
+import { ApplicationConfig, inject, isDevMode, provideAppInitializer } from '@angular/core';
 import {
   provideRouter,
   RouteReuseStrategy,
@@ -25,6 +25,6 @@ export const appConfig: ApplicationConfig = {
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     provideSchoolHttp(),
     provideAppInitializer(() => inject(Session).restore()),
-    provideServiceWorker('service-worker.js', { enabled: !IN_PHONE_SHELL }),
+    provideServiceWorker('service-worker.js', { enabled: !IN_PHONE_SHELL && !isDevMode() }),
   ],
 };

@@ -1,7 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { API_PATH } from '../../rules/api-path';
 
-const API_PATH = /^\/(auth|me|rotations|observations)\b(?!-)/;
 const HASHED_FILE = /\b(main|chunk|styles)-[\w-]{8}\.(js|css)/;
 
 /** Serves the built app, and its index page at each of its screens' addresses. */

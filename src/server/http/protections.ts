@@ -12,20 +12,22 @@ const LEARNER_REQUESTS_PER_MINUTE = 600;
 /** A hospital may share one address, and a sign-in takes four requests. */
 const ADDRESS_REQUESTS_PER_MINUTE = 6000;
 
+/** The phone build carries this in a meta element, where `frame-ancestors` is not allowed. */
+export const CONTENT_POLICY: Readonly<Record<string, string[]>> = {
+  'default-src': ["'self'"],
+  // Angular and Ionic add their components' styles at run time.
+  'style-src': ["'self'", "'unsafe-inline'"],
+  'img-src': ["'self'", 'data:'],
+  'object-src': ["'none'"],
+  'base-uri': ["'self'"],
+  'form-action': ["'self'"],
+};
+
 export async function browserProtections(service: FastifyInstance): Promise<void> {
   await service.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // Angular and Ionic add their components' styles at run time.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'self'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
+      directives: { ...CONTENT_POLICY, 'frame-ancestors': ["'none'"] },
     },
     xFrameOptions: { action: 'deny' },
   });
