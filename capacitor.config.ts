@@ -6,6 +6,10 @@ const config: CapacitorConfig = {
   webDir: 'dist/phone',
   // A debug build would otherwise write each plugin call, with its feedback or token, to the log.
   loggingBehavior: 'none',
+  zoomEnabled: true,
+  // The oldest Chrome that Angular 21 supports. Without an error page, Capacitor only logs it.
+  android: { minWebViewVersion: 111 },
+  server: { errorPath: 'phone-error.html' },
 };
 
 export default config;

@@ -1,4 +1,4 @@
-import { test as base, expect } from './support/fixtures';
+import { test as base, expect, faultsIn } from './support/fixtures';
 import { Shell } from './support/shell';
 import { answer, checkpoint, SUBMIT } from './support/ward-wifi';
 
@@ -6,7 +6,9 @@ const EXCHANGE = /^POST \/auth\/token/;
 
 const test = base.extend({
   shell: async ({ browser, context, wifi }, use) => {
+    const faults = faultsIn(context);
     await use(await new Shell(browser, context, wifi.url).install());
+    expect(faults).toEqual([]);
   },
 });
 
@@ -47,13 +49,15 @@ test('the link is delivered twice while the app runs', async ({ shell, wifi }) =
   expect(wifi.requests(EXCHANGE)).toHaveLength(1);
 });
 
-test('the browser is closed, and the learner tries again', async ({ shell }) => {
+test('the browser is closed, and only the second try signs in', async ({ shell, wifi }) => {
   const phone = await shell.launch();
-  await shell.startSignIn();
-  await shell.emit('browserFinished');
-  await expect(phone.button('Sign in with school account')).toBeEnabled();
-  await shell.signIn();
+  const abandoned = await shell.visitSchool('Tomás Herrera');
+  const second = await shell.visitSchool('Maya Lindqvist');
+  await shell.emit('appUrlOpen', { url: abandoned });
+  await shell.emit('appUrlOpen', { url: second });
   await phone.seesCount('0 / 5');
+  await phone.sees('Maya Lindqvist');
+  expect(wifi.requests(EXCHANGE)).toHaveLength(1);
 });
 
 for (const event of ['resume', 'networkStatusChange']) {
@@ -98,25 +102,53 @@ for (const [name, reply] of Object.entries(LATE_REPLIES)) {
   });
 }
 
-test("Android's back steps back, stays in Observer Mode, and leaves from Home", async ({
-  shell,
-}) => {
-  let phone = await shell.launch();
+test("Android's back steps back, and leaves the app from Home", async ({ shell }) => {
+  const phone = await shell.launch();
   await shell.signIn();
   await phone.choose();
   for (const step of ['Which encounter?', 'Which rotation?', 'Signed in as']) {
+    await expect(phone.text(step)).toHaveCount(0);
     await shell.pressBack();
     await phone.sees(step);
   }
   await phone.isOn('Your progress');
+  expect(shell.calls).not.toContain('App.minimizeApp');
   await shell.pressBack();
   await expect.poll(() => shell.calls).toContain('App.minimizeApp');
+});
 
+test("Android's back does nothing in Observer Mode, nor does a relaunch", async ({ shell }) => {
+  let phone = await shell.launch();
+  await shell.signIn();
   await phone.handOver();
-  await phone.field('What went well').fill('Half a sentence');
+  await phone.write('Your surname', 'Oka');
   await shell.pressBack();
-  await phone.sees('Saved on this device');
+  // A save that begins after the press ends after whatever the press set off.
+  await phone.write('What went well', 'Half a sentence');
+  await expect.poll(() => shell.stored()).toContain('Half a sentence');
   await phone.isOn('Observer Mode');
+  // The surname is never stored, so it shows that this is still the same form.
+  await expect(phone.field('Your surname')).toHaveValue('Oka');
+  expect(shell.calls).not.toContain('App.minimizeApp');
+
   phone = await shell.launch();
   await expect(phone.field('What went well')).toHaveValue('Half a sentence');
+});
+
+test("the status bar follows the system's theme, except over Observer Mode", async ({ shell }) => {
+  const phone = await shell.launch();
+  const stylesSetBy = async (act) => {
+    shell.barStyles.length = 0;
+    await act();
+    await expect.poll(() => shell.barStyles).not.toEqual([]);
+    return shell.barStyles;
+  };
+  const turn = (colorScheme) => () => phone.page.emulateMedia({ colorScheme });
+
+  await phone.sees('Sign in with school account');
+  expect(await stylesSetBy(turn('dark'))).toEqual(['DEFAULT']);
+  await shell.signIn();
+  expect(await stylesSetBy(() => phone.handOver())).toEqual(['DARK']);
+  expect(await stylesSetBy(turn('light'))).toEqual(['DARK']);
+  expect(await stylesSetBy(() => phone.cancelObserverMode())).toEqual(['DEFAULT']);
 });

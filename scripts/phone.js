@@ -16,5 +16,6 @@ cpSync('dist/app', 'dist/phone', {
   recursive: true,
   filter: (path) => !/(\.(br|gz)|ngsw\.json|worker[\w.-]*\.js)$/.test(path),
 });
+cpSync('scripts/phone-error.html', 'dist/phone/phone-error.html');
 const page = 'dist/phone/index.html';
 writeFileSync(page, phonePage(readFileSync(page, 'utf8'), service.origin));

@@ -3,6 +3,16 @@ import { Phone } from './phone';
 import { Service } from './service';
 import { WardWifi } from './ward-wifi';
 
+/** Collects uncaught errors and policy violations from now on, on any page. */
+export function faultsIn(context) {
+  const faults = [];
+  context.on('weberror', (error) => faults.push(error.error().message));
+  context.on('console', (message) => {
+    if (/^ERROR|Content Security Policy/.test(message.text())) faults.push(message.text());
+  });
+  return faults;
+}
+
 /** Each test has a service, a database and a phone of its own. */
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
@@ -19,11 +29,7 @@ export const test = base.extend({
   },
 
   phone: async ({ page, context, wifi }, use) => {
-    const faults = [];
-    context.on('weberror', (error) => faults.push(error.error().message));
-    context.on('console', (message) => {
-      if (/^ERROR|Content Security Policy/.test(message.text())) faults.push(message.text());
-    });
+    const faults = faultsIn(context);
     await use(new Phone(page, wifi.url));
     expect(faults).toEqual([]);
   },

@@ -17,8 +17,9 @@ function fakeBridge() {
   });
   window.androidBridge = {};
   window.emitNative = (name, event) => {
-    for (const { eventName, callback } of listeners.values())
-      if (eventName === name) callback(event);
+    const hearers = [...listeners.values()].filter(({ eventName }) => eventName === name);
+    for (const { callback } of hearers) callback(event);
+    return hearers.length > 0;
   };
   window.Capacitor = {
     PluginHeaders: [
@@ -46,6 +47,7 @@ function fakeBridge() {
 /** The app as a phone runs it: from its own origin, with native storage and a system browser. */
 export class Shell {
   readonly calls = [];
+  readonly barStyles = [];
   private readonly preferences = new Map();
   private opened = [];
   private launchLink;
@@ -78,8 +80,13 @@ export class Shell {
     return this.phone;
   }
 
-  emit(name, event = {}) {
-    return this.phone.page.evaluate((args) => window.emitNative(...args), [name, event]);
+  /** Waits for a listener, and fails if the app never has one. */
+  async emit(name, event = {}) {
+    await this.phone.page.waitForFunction((args) => window.emitNative(...args), [name, event]);
+  }
+
+  stored() {
+    return [...this.preferences.values()].join('\n');
   }
 
   pressBack() {
@@ -108,7 +115,7 @@ export class Shell {
     await this.phone.sees('Core rotation');
   }
 
-  private answer(call, { key, value, url } = {}) {
+  private answer(call, { key, value, url, style } = {}) {
     this.calls.push(call);
     const answers = {
       'Preferences.get': () => ({ value: this.preferences.get(key) ?? null }),
@@ -116,6 +123,7 @@ export class Shell {
       'Preferences.remove': () => void this.preferences.delete(key),
       'Preferences.keys': () => ({ keys: [...this.preferences.keys()] }),
       'Browser.open': () => void this.opened.push(url),
+      'SystemBars.setStyle': () => void this.barStyles.push(style),
       'App.getLaunchUrl': () => this.launchLink,
       takeHeldLink: () => {
         const link = this.heldLink;

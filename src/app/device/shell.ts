@@ -17,8 +17,17 @@ export function leaveApp(): Promise<void> {
   return App.minimizeApp();
 }
 
+let barStyle = SystemBarsStyle.Default;
+
+function styleSystemBars(): void {
+  if (IN_PHONE_SHELL) void SystemBars.setStyle({ style: barStyle });
+}
+
+// Android turns Default into light or dark once, and keeps that when the system's theme changes.
+matchMedia('(prefers-color-scheme: dark)').addEventListener('change', styleSystemBars);
+
 /** Keeps the status bar legible over a page that is dark whatever the system's theme. */
 export function setPageIsDark(isDark: boolean): void {
-  const style = isDark ? SystemBarsStyle.Dark : SystemBarsStyle.Default;
-  if (IN_PHONE_SHELL) void SystemBars.setStyle({ style });
+  barStyle = isDark ? SystemBarsStyle.Dark : SystemBarsStyle.Default;
+  styleSystemBars();
 }
