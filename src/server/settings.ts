@@ -10,6 +10,7 @@ export interface SchoolSettings {
   readonly clientId: string;
   readonly clientSecret: string;
   readonly learnerClaim: string;
+  readonly scope: string;
 }
 
 export interface ListenSettings {
@@ -18,6 +19,7 @@ export interface ListenSettings {
   readonly trustedProxies: string | undefined;
 }
 
+const REQUIRED = ['PUBLIC_URL', 'OIDC_ISSUER', 'OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET'];
 const LOOPBACK = '127.0.0.1';
 const LOOPBACK_NAMES = [LOOPBACK, 'localhost', '[::1]'];
 
@@ -43,31 +45,26 @@ export function listenSettings(env: Environment, demo: boolean): ListenSettings 
 }
 
 export function schoolSettings(env: Environment): SchoolSettings {
-  const missing: string[] = [];
-  const required = (name: string): string => {
-    const value = env[name]?.trim() ?? '';
-    if (!value) missing.push(name);
-    return value;
-  };
-  const publicAddress = required('PUBLIC_URL');
-  const issuer = required('OIDC_ISSUER');
-  const clientId = required('OIDC_CLIENT_ID');
-  const clientSecret = required('OIDC_CLIENT_SECRET');
+  const setting = (name: string): string => env[name]?.trim() ?? '';
+  const missing = REQUIRED.filter((name) => !setting(name));
   if (missing.length > 0) {
     throw new UserError(`Set ${missing.join(', ')}. See "clinical-feedback --help".`);
   }
 
-  const publicUrl = secureUrl('PUBLIC_URL', publicAddress);
+  const publicUrl = secureUrl('PUBLIC_URL', setting('PUBLIC_URL'));
   if (publicUrl.href !== `${publicUrl.origin}/`) {
     throw new UserError(`PUBLIC_URL must have no path, like ${publicUrl.origin}.`);
   }
-  return {
-    publicUrl,
-    issuer: secureUrl('OIDC_ISSUER', issuer),
-    clientId,
-    clientSecret,
-    learnerClaim: env['OIDC_LEARNER_CLAIM']?.trim() || 'sub',
-  };
+  const issuer = secureUrl('OIDC_ISSUER', setting('OIDC_ISSUER'));
+  const clientId = setting('OIDC_CLIENT_ID');
+  const clientSecret = setting('OIDC_CLIENT_SECRET');
+  const learnerClaim = setting('OIDC_LEARNER_CLAIM') || 'sub';
+  const usualScope = learnerClaim === 'email' ? 'openid email' : 'openid profile';
+  const scope = setting('OIDC_SCOPE') || usualScope;
+  if (!scope.split(' ').includes('openid')) {
+    throw new UserError(`OIDC_SCOPE must list openid, with spaces between scopes: "${scope}".`);
+  }
+  return { publicUrl, issuer, clientId, clientSecret, learnerClaim, scope };
 }
 
 function secureUrl(name: string, address: string): URL {

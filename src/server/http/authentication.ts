@@ -1,8 +1,8 @@
 import jwt from '@fastify/jwt';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { User } from '../../rules/roster';
-import type { Session, Sessions } from '../sign-in/sessions';
 import { Refusal } from '../refusal';
+import type { Session, Sessions } from '../sign-in/sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -41,11 +41,7 @@ export function sessionOf(request: FastifyRequest): Session {
 }
 
 export function tokenFor(api: FastifyInstance, session: Session, user: User): string {
-  return api.jwt.sign({
-    sub: user.id,
-    displayName: user.displayName,
-    programmeYear: user.programmeYear,
-    sid: session.id,
-    exp: Math.floor(session.expiresAt / 1000),
-  });
+  const { id: sub, displayName, programmeYear } = user;
+  const exp = Math.floor(session.expiresAt / 1000);
+  return api.jwt.sign({ sub, displayName, programmeYear, sid: session.id, exp });
 }

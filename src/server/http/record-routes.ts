@@ -1,21 +1,27 @@
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
 import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import type { SharedCommit } from '../database/shared-commit';
 import type { ObservationRecords } from '../observations/observation-records';
+import { Refusal } from '../refusal';
 import type { RosterQueries } from '../roster/roster-queries';
 import { userOf } from '../sign-in/sign-in-broker';
 import { sessionOf } from './authentication';
-import { Refusal } from '../refusal';
 
 interface InRotation {
   Params: { id: string };
 }
 
-export function recordRoutes(
+/** Give these a scope of their own: no write may end in a 304, and no secret be compressed. */
+export async function readRoutes(
   api: FastifyInstance,
   roster: RosterQueries,
   records: ObservationRecords,
-  commits: SharedCommit,
-): void {
+): Promise<void> {
+  // No cache may keep feedback, so it is the app that keeps the tag and sends it back.
+  await api.register(etag, { weak: true });
+  await api.register(compress, { globalDecompression: false });
+
   const ownRotationId = (request: FastifyRequest<InRotation>): string => {
     const rotation = roster.assignedRotation(sessionOf(request).learnerId, request.params.id);
     if (!rotation) throw new Refusal(404, 'No such rotation is assigned to you', 'id');
@@ -37,22 +43,23 @@ export function recordRoutes(
   api.get('/me/observations', (request, reply) =>
     reply.type('application/json').send(records.historyJson(sessionOf(request).learnerId)),
   );
+}
 
+export function submitRoute(
+  api: FastifyInstance,
+  records: ObservationRecords,
+  commits: SharedCommit,
+): void {
   api.post('/observations', { errorHandler: refuseUnreadableBody }, async (request, reply) => {
     const { learnerId } = sessionOf(request);
     const { json, isNew } = await commits.run(() => records.submit(learnerId, request.body));
-    return reply
-      .code(isNew ? 201 : 200)
-      .type('application/json')
-      .send(json);
+    reply.code(isNew ? 201 : 200).type('application/json');
+    return json;
   });
 }
 
 /** The app retries every answer but 422, and a retry cannot mend a body. */
-function refuseUnreadableBody(
-  error: Partial<FastifyError> & Error,
-  request: FastifyRequest,
-): never {
+function refuseUnreadableBody(error: FastifyError, request: FastifyRequest): never {
   if (!error.code?.startsWith('FST_ERR_CTP_')) throw error;
   sessionOf(request);
   throw new Refusal(422, `body: ${error.message}`, 'body');

@@ -8,6 +8,8 @@ export function replyWithError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
+  // Otherwise a refusal that matched its own tag would turn into a 304.
+  delete request.headers['if-none-match'];
   const status = error.statusCode ?? 500;
   if (status < 500) {
     const field = error instanceof Refusal ? error.field : undefined;

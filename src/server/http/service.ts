@@ -1,5 +1,4 @@
-import compress from '@fastify/compress';
-import etag from '@fastify/etag';
+import { setTimeout as delay } from 'node:timers/promises';
 import Fastify, { FastifyInstance } from 'fastify';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
@@ -14,9 +13,11 @@ import { appFiles } from './app-files';
 import { authenticate } from './authentication';
 import { demoPage } from './demo-page';
 import { BODY_LIMIT_BYTES, browserProtections, limitRate } from './protections';
-import { recordRoutes } from './record-routes';
+import { readRoutes, submitRoute } from './record-routes';
 import { replyWithError } from './refusal';
 import { signInRoutes } from './sign-in-routes';
+
+const CLOSING_GRACE_MS = 5000;
 
 export interface ServiceParts {
   readonly database: Database;
@@ -30,6 +31,10 @@ export async function createService(parts: ServiceParts): Promise<FastifyInstanc
   const { database, school, clock } = parts;
   const roster = new RosterQueries(database);
   const sessions = new Sessions(database, clock);
+  const broker = new SignInBroker(database, school, roster, sessions.signingKey, clock);
+  const records = new ObservationRecords(database, roster, clock);
+  // A request that outlasts the closing can only fail on the closed database, which is no news.
+  const log = { write: (line: string) => database.open && process.stderr.write(line) };
 
   const service = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
@@ -38,9 +43,10 @@ export async function createService(parts: ServiceParts): Promise<FastifyInstanc
     trustProxy: parts.trustedProxies ?? false,
     routerOptions: { maxParamLength: 2000 },
     // Fastify logs requests at the level below, and their addresses hold sign-in codes.
-    logger: { level: 'warn', stream: process.stderr },
+    logger: { level: 'warn', stream: log },
   });
   service.setErrorHandler(replyWithError);
+  finishRequestsBeforeClosing(service);
   await browserProtections(service);
   await appFiles(service, parts.appDirectory);
 
@@ -49,19 +55,25 @@ export async function createService(parts: ServiceParts): Promise<FastifyInstanc
       reply.header('cache-control', 'no-store');
       done();
     });
-    // No cache may keep feedback, so it is the app that keeps the tag and sends it back.
-    await api.register(etag, { weak: true });
-    await api.register(compress, { globalDecompression: false });
     await authenticate(api, sessions);
     await limitRate(api);
     if (school instanceof DemoSchool) demoPage(api, roster);
-    signInRoutes(api, new SignInBroker(database, school, roster, clock), sessions);
-    recordRoutes(
-      api,
-      roster,
-      new ObservationRecords(database, roster, clock),
-      new SharedCommit(database),
-    );
+    signInRoutes(api, broker, sessions);
+    submitRoute(api, records, new SharedCommit(database));
+    await api.register((reads) => readRoutes(reads, roster, records));
   });
   return service;
+}
+
+/** Closing cuts every connection, so it first waits a while for the requests under way. */
+function finishRequestsBeforeClosing(service: FastifyInstance): void {
+  const replies = new Set<Promise<unknown>>();
+  service.addHook('onRequest', (_request, { raw }, done) => {
+    const sent = new Promise((end) => raw.once('close', () => end(replies.delete(sent))));
+    replies.add(sent);
+    done();
+  });
+  service.addHook('preClose', async () => {
+    await Promise.race([Promise.all(replies), delay(CLOSING_GRACE_MS, null, { ref: false })]);
+  });
 }

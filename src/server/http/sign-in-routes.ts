@@ -1,11 +1,12 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import { RETURN_ADDRESSES } from '../../rules/return-addresses';
-import { AppRequest, SignInBroker } from '../sign-in/sign-in-broker';
-import type { Sessions } from '../sign-in/sessions';
+import { parseOrRefuse, Refusal } from '../refusal';
+import { causesOf } from '../sign-in/failure-causes';
+import { SESSION_SECONDS, Sessions } from '../sign-in/sessions';
+import { AppRequest, returnAddressOf, SignInBroker } from '../sign-in/sign-in-broker';
 import { sessionOf, tokenFor } from './authentication';
 import { escapeHtml, sendPage } from './pages';
-import { parseOrRefuse, Refusal } from '../refusal';
 
 const Text = v.string('Must be text');
 const Exchange = v.object({ code: Text, code_verifier: Text }, 'Required');
@@ -15,33 +16,41 @@ export function signInRoutes(api: FastifyInstance, broker: SignInBroker, session
 
   api.get('/auth/start', async (request, reply) => {
     const app = parseOrRefuse(AppRequest, request.query, 400);
-    try {
-      return await reply.redirect(await broker.start(app));
-    } catch (error) {
-      return returnFailure(request, reply, app, error);
-    }
+    // The web app asks only when nobody is signed in, and a sign-out made offline never came here.
+    if (app.redirect_uri === RETURN_ADDRESSES.web) noteBrowserSession(reply, '');
+    const schoolPage = await orLogFailure(request, broker.start(app));
+    return schoolPage ? reply.redirect(schoolPage) : returnToApp(reply, app, null);
   });
 
   api.get('/auth/callback', async (request, reply) => {
     const answer = new URL(request.url, 'http://callback').searchParams;
-    const attempt = broker.takeAttempt(answer.get('state') ?? '');
-    if (!attempt) {
-      const advice = `<p>This sign-in has expired. In the phone app, close this page first.</p>
-        <a href="${RETURN_ADDRESSES.web}">Back to sign-in</a>`;
+    const state = answer.get('state') ?? '';
+    const app = broker.takeAttempt(state);
+    const wayBack = returnAddressOf(state);
+
+    // After Back, or from an older tab, the web app would open on its present session regardless.
+    const present = wayBack === RETURN_ADDRESSES.web && sessions.find(browserSession(request));
+    if (present) {
+      const learnerId = await orLogFailure(request, broker.learnerFrom(answer, state));
+      if (learnerId === present.learnerId) return reply.redirect('/');
+      const advice = '<p>Open the app again. If the account there is not yours, sign it out.</p>';
+      return sendPage(reply.code(409), 'Someone is already signed in on this device', advice);
+    }
+    if (!app) {
+      const advice = `<p>This sign-in has expired.</p><a href="${wayBack}">Back to sign-in</a>`;
       return sendPage(reply.code(400), 'Sign-in failed, try again', advice);
     }
-    try {
-      return await returnToApp(reply, attempt.app, { code: await broker.finish(attempt, answer) });
-    } catch (error) {
-      return returnFailure(request, reply, attempt.app, error);
-    }
+    const learnerId = await orLogFailure(request, broker.learnerFrom(answer, state));
+    return returnToApp(reply, app, learnerId && broker.codeFor(app, learnerId));
   });
 
-  api.post('/auth/token', (request) => {
+  api.post('/auth/token', (request, reply) => {
     const { code, code_verifier } = parseOrRefuse(Exchange, request.body, 400);
     const user = broker.redeem(code, code_verifier);
     if (!user) throw new Refusal(400, 'code: Unknown, used, expired or not yours', 'code');
-    return { token: tokenFor(api, sessions.begin(user.id), user) };
+    const session = sessions.begin(user.id);
+    noteBrowserSession(reply, session.id);
+    return { token: tokenFor(api, session, user) };
   });
 
   api.post('/auth/logout', (request, reply) => {
@@ -50,25 +59,28 @@ export function signInRoutes(api: FastifyInstance, broker: SignInBroker, session
   });
 }
 
-function returnFailure(
-  request: FastifyRequest,
-  reply: FastifyReply,
-  app: AppRequest,
-  error: unknown,
-): FastifyReply {
-  // Only the message and the OAuth error code: the rest of the error can hold the school's tokens.
-  const { message, error: code } = error as Error & { error?: string };
-  request.log.warn({ reason: message, code }, 'Sign-in failed');
-  return returnToApp(reply, app, { error: 'access_denied' });
+/** Tells the callback whose session the web app holds. Without a signed token it opens nothing. */
+function noteBrowserSession(reply: FastifyReply, id: string): void {
+  const limits = `Path=/auth/callback; Max-Age=${SESSION_SECONDS}; HttpOnly; SameSite=Lax`;
+  const secure = reply.request.protocol === 'https' ? '; Secure' : '';
+  reply.header('set-cookie', `feedback-session=${id}; ${limits}${secure}`);
 }
 
-function returnToApp(
-  reply: FastifyReply,
-  { redirect_uri, state }: AppRequest,
-  result: Record<string, string>,
-): FastifyReply {
-  const address = `${redirect_uri}?${new URLSearchParams({ ...result, state }).toString()}`;
-  if (redirect_uri === RETURN_ADDRESSES.web) return reply.redirect(address);
+function browserSession({ headers }: FastifyRequest): string {
+  return /(?:^|; )feedback-session=([\w-]+)/.exec(headers.cookie ?? '')?.[1] ?? '';
+}
+
+function orLogFailure(request: FastifyRequest, step: Promise<string>): Promise<string | null> {
+  return step.catch((error: unknown) => {
+    request.log.warn({ reason: causesOf(error).join(': ').slice(0, 1000) }, 'Sign-in failed');
+    return null;
+  });
+}
+
+function returnToApp(reply: FastifyReply, app: AppRequest, code: string | null): FastifyReply {
+  const result = new URLSearchParams(code ? { code } : { error: 'access_denied' });
+  const address = `${app.redirect_uri}?${result.toString()}&state=${app.state}`;
+  if (app.redirect_uri === RETURN_ADDRESSES.web) return reply.redirect(address);
   // Chrome may open an app only from a tap, so the page offers one in case it blocks the refresh.
   const link = `<a href="${escapeHtml(address)}">Return to app</a>`;
   return sendPage(reply.header('refresh', `0; url=${address}`), 'Back to Clinical Feedback', link);

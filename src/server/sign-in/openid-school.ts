@@ -4,6 +4,7 @@ import type { SchoolLeg, SchoolSignIn } from './school-sign-in';
 import { challengeFor } from './secrets';
 
 const TIMEOUT_SECONDS = 10;
+const GOOGLE = 'https://accounts.google.com';
 
 export class OpenIdSchool implements SchoolSignIn {
   private readonly callback: string;
@@ -19,9 +20,10 @@ export class OpenIdSchool implements SchoolSignIn {
     this.provider = await this.discover();
     return openid.buildAuthorizationUrl(this.provider, {
       redirect_uri: this.callback,
-      scope: this.settings.learnerClaim === 'email' ? 'openid email' : 'openid profile',
+      scope: this.settings.scope,
       // Otherwise the school's cookie signs the next user of a shared tablet in as the last.
-      prompt: 'login',
+      // Google has no fresh login, only its account chooser, and Entra refuses the two together.
+      prompt: this.provider.serverMetadata().issuer === GOOGLE ? 'select_account' : 'login',
       state,
       code_challenge: challengeFor(verifier),
       code_challenge_method: 'S256',
@@ -31,11 +33,9 @@ export class OpenIdSchool implements SchoolSignIn {
   async accountFrom(answer: URLSearchParams, { state, verifier }: SchoolLeg): Promise<string> {
     // Known from the start of the sign-in, unless the service has restarted since.
     const provider = this.provider ?? (await this.discover());
-    const tokens = await openid.authorizationCodeGrant(
-      provider,
-      new URL(`${this.callback}?${answer.toString()}`),
-      { expectedState: state, pkceCodeVerifier: verifier, idTokenExpected: true },
-    );
+    const address = new URL(`${this.callback}?${answer.toString()}`);
+    const checks = { expectedState: state, pkceCodeVerifier: verifier, idTokenExpected: true };
+    const tokens = await openid.authorizationCodeGrant(provider, address, checks);
     const idToken = tokens.claims();
     if (!idToken) throw new Error('The school sent no ID token');
 
@@ -44,21 +44,14 @@ export class OpenIdSchool implements SchoolSignIn {
     const claims = needed.every((claim) => claim in idToken)
       ? idToken
       : await openid.fetchUserInfo(provider, tokens.access_token, idToken.sub);
-    if (name === 'email' && claims['email_verified'] !== true) {
-      throw new Error('The school has not verified this email address');
-    }
-    const account = claims[name];
-    if (typeof account === 'number' || (typeof account === 'string' && account)) {
-      return String(account);
-    }
-    throw new Error(`The school sent no "${name}" claim`);
+    return accountIn(claims, name);
   }
 
   /** Sign-ins that overlap share one request. */
   private discover(): Promise<openid.Configuration> {
     const { issuer, clientId, clientSecret } = this.settings;
     this.discovery ??= openid
-      .discovery(issuer, clientId, clientSecret, undefined, {
+      .discovery(issuer, clientId, clientSecret, sendSecret, {
         timeout: TIMEOUT_SECONDS,
         // The settings admit plain HTTP only on loopback.
         execute: issuer.protocol === 'http:' ? [openid.allowInsecureRequests] : [],
@@ -66,4 +59,21 @@ export class OpenIdSchool implements SchoolSignIn {
       .finally(() => (this.discovery = null));
     return this.discovery;
   }
+}
+
+/** In the body where that may be, since many providers decode the Basic header wrongly. */
+const sendSecret: openid.ClientAuth = (provider, ...request) => {
+  const inBody = provider.token_endpoint_auth_methods_supported?.includes('client_secret_post');
+  (inBody === false ? openid.ClientSecretBasic() : openid.ClientSecretPost())(provider, ...request);
+};
+
+function accountIn(claims: Readonly<Record<string, unknown>>, name: string): string {
+  // Providers that sit on a directory send each attribute as a list.
+  const [account, ...others] = [claims[name]].flat();
+  if (others.length > 0) throw new Error(`The "${name}" claim has several values; it needs one`);
+  if (name === 'email' && claims['email_verified'] !== true) {
+    throw new Error('email_verified is not true. With Entra ID, set OIDC_LEARNER_CLAIM=oid');
+  }
+  if (typeof account === 'number' || (typeof account === 'string' && account)) return `${account}`;
+  throw new Error(`The school sent no "${name}" claim. Check OIDC_LEARNER_CLAIM and OIDC_SCOPE`);
 }

@@ -9,7 +9,7 @@ export interface Session {
   readonly expiresAt: number;
 }
 
-const LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+export const SESSION_SECONDS = 14 * 24 * 60 * 60;
 
 export class Sessions {
   /** Kept with the database, so that one database's tokens are worthless against another. */
@@ -27,7 +27,7 @@ export class Sessions {
 
   begin(learnerId: string): Session {
     const now = this.clock().getTime();
-    const session = { id: randomSecret(), learnerId, expiresAt: now + LIFETIME_MS };
+    const session = { id: randomSecret(), learnerId, expiresAt: now + SESSION_SECONDS * 1000 };
     this.database.prepare('DELETE FROM sessions WHERE expiresAt <= ?').run(now);
     this.database.prepare('INSERT INTO sessions VALUES (@id, @learnerId, @expiresAt)').run(session);
     return session;

@@ -22,49 +22,45 @@ export const AppRequest = v.object(
 );
 export type AppRequest = v.InferOutput<typeof AppRequest>;
 
-interface Attempt {
-  readonly app: AppRequest;
-  readonly leg: SchoolLeg;
-}
-
-interface Grant {
-  readonly learnerId: string;
-  readonly challenge: string;
-}
-
 const ATTEMPT_LIFETIME_MS = 15 * 60_000;
 const CODE_LIFETIME_MS = 60_000;
+/** Begins the state of a phone's trip, which then shows the way back even after it expires. */
+const PHONE_MARK = 'phone.';
 
 /** Joins the two legs of a sign-in: app to service, and service to school. */
 export class SignInBroker {
-  private readonly attempts: Tickets<Attempt>;
-  private readonly codes: Tickets<Grant>;
+  private readonly attempts: Tickets<AppRequest>;
+  private readonly codes: Tickets<{ learnerId: string; challenge: string }>;
 
   constructor(
     database: Database,
     private readonly school: SchoolSignIn,
     private readonly roster: RosterQueries,
+    private readonly secret: string,
     clock: Clock,
   ) {
-    this.attempts = new Tickets(database, clock, 'attempt', ATTEMPT_LIFETIME_MS);
+    this.attempts = new Tickets(database, clock, 'request', ATTEMPT_LIFETIME_MS);
     this.codes = new Tickets(database, clock, 'code', CODE_LIFETIME_MS);
   }
 
   /** Returns the address of the school's page. */
   async start(app: AppRequest): Promise<string> {
-    const leg = { state: randomSecret(), verifier: randomSecret() };
-    const address = await this.school.loginAddress(leg);
-    this.attempts.keep(leg.state, { app, leg });
+    const state = (app.redirect_uri === RETURN_ADDRESSES.phone ? PHONE_MARK : '') + randomSecret();
+    const address = await this.school.loginAddress(this.legOf(state));
+    this.attempts.keep(state, app);
     return address;
   }
 
-  takeAttempt(state: string): Attempt | null {
+  takeAttempt(state: string): AppRequest | null {
     return this.attempts.take(state);
   }
 
-  /** Returns the one-time code for the app. */
-  async finish({ app, leg }: Attempt, answer: URLSearchParams): Promise<string> {
-    const learnerId = learnerIdFrom(await this.school.accountFrom(answer, leg));
+  /** Who logged in at the school. It takes an attempt as well to earn a code. */
+  async learnerFrom(answer: URLSearchParams, state: string): Promise<string> {
+    return learnerIdFrom(await this.school.accountFrom(answer, this.legOf(state)));
+  }
+
+  codeFor(app: AppRequest, learnerId: string): string {
     const code = randomSecret();
     this.codes.keep(code, { learnerId, challenge: app.code_challenge });
     return code;
@@ -75,6 +71,15 @@ export class SignInBroker {
     if (grant?.challenge !== challengeFor(verifier)) return null;
     return userOf(this.roster, grant.learnerId);
   }
+
+  /** Derived, because Back can bring a second answer long after the attempt was taken. */
+  private legOf(state: string): SchoolLeg {
+    return { state, verifier: challengeFor(`${state} ${this.secret}`) };
+  }
+}
+
+export function returnAddressOf(state: string): string {
+  return state.startsWith(PHONE_MARK) ? RETURN_ADDRESSES.phone : RETURN_ADDRESSES.web;
 }
 
 /** An account that is not on the roster goes by its id. */
