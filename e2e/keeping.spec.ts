@@ -233,11 +233,11 @@ for (const timezoneId of ['America/Toronto', 'Pacific/Auckland']) {
       await page.clock.install({ time: new Date('2027-02-27T23:30:00Z') });
       await phone.signIn();
       await phone.getObserved();
-      await page.getByRole('button', { name: 'Target date' }).click();
+      await phone.press(page.getByRole('button', { name: 'Target date' }));
       await expect(page.locator('ion-datetime.datetime-ready')).toBeVisible();
       await phone.tap('Next month');
       await phone.sees('March 2027');
-      await page.getByRole('button', { name: /Monday,? 1 March/ }).click();
+      await phone.press(page.getByRole('button', { name: /Monday,? 1 March/ }));
       await expect(phone.button('Target date 1 March 2027')).toBeVisible();
       await page.reload();
       await expect(phone.button('Target date 1 March 2027')).toBeVisible();

@@ -5,6 +5,8 @@ export const ATTESTATION = 'I observed this encounter directly and gave verbal f
 
 /** What a learner or an observer does, in their words. */
 export class Phone {
+  private lastTap;
+
   constructor(
     public page,
     readonly url,
@@ -42,9 +44,33 @@ export class Phone {
     await expect(this.page.locator('.cloned-input')).toHaveCount(0);
   }
 
-  async tap(name) {
+  /** A deliberate tap. In the same spot and too soon, it would be half of a double tap. */
+  async press(target) {
     await this.keyboardSettles();
-    await this.button(name).click();
+    await target.scrollIntoViewIfNeeded();
+    const box = await target.boundingBox();
+    const spot = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+    const last = this.lastTap;
+    if (last && Math.hypot(spot.x - last.x, spot.y - last.y) < 60)
+      await this.page.waitForTimeout(Math.max(0, last.time + 520 - Date.now()));
+    await target.click();
+    this.lastTap = { ...spot, time: Date.now() };
+  }
+
+  tap(name) {
+    return this.press(this.button(name));
+  }
+
+  tapRow(text) {
+    return this.press(this.row(text).getByRole('button'));
+  }
+
+  pickObserver(name) {
+    return this.press(this.page.getByRole('radio', { name }));
+  }
+
+  async tickTheBox() {
+    if (!(await this.tick.isChecked())) await this.press(this.tick);
   }
 
   async write(name, text) {
@@ -53,8 +79,8 @@ export class Phone {
   }
 
   async answer(name) {
-    await this.dialog.getByRole('button', { name, exact: true }).click();
-    await expect(this.page.locator('ion-alert').first()).toBeHidden();
+    await this.press(this.dialog.getByRole('button', { name, exact: true }));
+    await expect(this.dialog.getByRole('button', { name, exact: true })).toBeHidden();
   }
 
   async sees(text) {
@@ -114,6 +140,7 @@ export class Phone {
   async signIn(learner = 'Maya Lindqvist') {
     if (this.page.url() === 'about:blank') await this.launch();
     await this.tap('Sign in with school account');
+    this.lastTap = undefined;
     await this.tap(learner);
     await this.isOn('Your progress');
     await expect(this.text(/Loading your rotations|Count not loaded/)).toHaveCount(0);
@@ -122,9 +149,9 @@ export class Phone {
   async choose({ type = 'Admission history', observer = 'Amara Okafor' } = {}) {
     await this.tap('Start observation');
     await this.isOn('Start observation');
-    await this.row('Internal Medicine').getByRole('button').click();
-    await this.row(type).getByRole('button').click();
-    await this.page.getByRole('radio', { name: observer }).click();
+    await this.tapRow('Internal Medicine');
+    await this.tapRow(type);
+    await this.pickObserver(observer);
   }
 
   async handOver(choices = {}) {
@@ -136,7 +163,7 @@ export class Phone {
   async writeFeedback({ wentWell = WENT_WELL, surname = 'Okafor' } = {}) {
     await this.write('What went well', wentWell);
     await this.write('What to improve', TO_IMPROVE);
-    await this.tick.check();
+    await this.tickTheBox();
     await this.write('Your surname', surname);
   }
 
@@ -180,7 +207,7 @@ export class Phone {
 
   async openRecord(text) {
     await this.openList();
-    await this.row(text).getByRole('button').click();
+    await this.tapRow(text);
     await this.isOn('Observation');
   }
 

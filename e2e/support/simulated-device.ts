@@ -16,6 +16,7 @@ export class SimulatedDevice {
   readonly entries = new Map();
   storageIsFull = false;
   private running;
+  private preferences;
 
   constructor(private readonly network) {}
 
@@ -30,29 +31,33 @@ export class SimulatedDevice {
       remove: whileAlive(({ key }) => void this.entries.delete(key)),
       set: whileAlive(({ key, value }) => {
         const grows = value.length > (this.entries.get(key)?.length ?? 0);
-        if (this.storageIsFull && grows) throw new Error('Quota exceeded');
+        if (this.storageIsFull && grows) throw new DOMException('Full', 'QuotaExceededError');
         this.entries.set(key, value);
       }),
     };
-    this.storage = new DeviceStorage(preferences, NEVER);
+    this.preferences = preferences;
     return this;
   }
 
-  async open(learnerId, token, onUnauthorized = () => undefined) {
+  /** Opens a tab, which hears nothing of any other's writes and has not yet asked the service. */
+  async openTab(learnerId, token, onUnauthorized = () => undefined) {
     const http = new HttpClient({ handle: (request) => defer(() => this.send(request)) });
     const api = new SchoolApi(http, '', token, onUnauthorized);
-    const workspace = new Workspace(
-      { id: learnerId },
-      api,
-      new LearnerStorage(this.storage, learnerId),
-    );
+    const storage = new LearnerStorage(new DeviceStorage(this.preferences, NEVER), learnerId);
+    const workspace = new Workspace({ id: learnerId }, api, storage);
     await workspace.open();
+    return workspace;
+  }
+
+  async open(learnerId, token, onUnauthorized?) {
+    const workspace = await this.openTab(learnerId, token, onUnauthorized);
     void workspace.refresh();
     return workspace;
   }
 
-  private async send({ method, url, body, context }) {
-    const reply = await this.network({ method, url, body, token: context.get(BEARER) });
+  private async send({ method, url, body, context, headers }) {
+    const tag = headers.get('If-None-Match');
+    const reply = await this.network({ method, url, body, tag, token: context.get(BEARER) });
     const details = { status: reply.status, headers: new HttpHeaders(reply.headers) };
     if (reply.status >= 200 && reply.status < 300)
       return new HttpResponse({ ...details, body: reply.body });
@@ -65,3 +70,8 @@ export const ENCOUNTER = {
   encounterType: { id: 'med-history', name: 'Admission history' },
   observer: { id: 'obs-01', fullName: 'Amara Okafor', surname: 'Okafor' },
 };
+
+export const MAYA = { id: 's1001', displayName: 'Maya Lindqvist', programmeYear: 3 };
+
+/** What a service with nothing in it answers to a read. */
+export const emptyRead = ({ url }) => ({ status: 200, body: url === '/me' ? MAYA : [] });

@@ -46,11 +46,11 @@ export async function tour({ phone, service, wifi }, look, startAt = '/') {
   await phone.tap('Start observation');
   await phone.isOn('Start observation');
   await look('start-rotation');
-  await phone.row('Internal Medicine').getByRole('button').click();
+  await phone.tapRow('Internal Medicine');
   await phone.sees('Which encounter?');
   await look('start-encounter');
-  await phone.row('Admission history').getByRole('button').click();
-  await page.getByRole('radio', { name: LONG_NAME }).click();
+  await phone.tapRow('Admission history');
+  await phone.pickObserver(LONG_NAME);
   await look('start-observer');
   await phone.tap('Hand device to observer');
   await phone.isOn('Observer Mode');
@@ -64,25 +64,27 @@ export async function tour({ phone, service, wifi }, look, startAt = '/') {
   await phone.answer('Keep writing');
   await phone.tap('Comments by domain (optional)');
   await phone.write('Communication', 'Good eye contact.');
-  await phone.writeFeedback({ surname: 'Wrong' });
+  await phone.writeFeedback();
   for (const warning of ['2 tries left', '1 try left']) {
+    await phone.write('Your surname', `Wrong with ${warning}`);
     await phone.tap('Hand back to learner');
-    await phone.sees(warning);
+    await phone.sees(`Surname does not match. ${warning}`);
     await expect(page.locator('.faulty:focus-within')).toBeVisible();
   }
   await look('observer-mismatch');
+  await phone.write('Your surname', 'Wrong again');
   await phone.tap('Hand back to learner');
   await phone.sees('Choose a different observer');
   await look('observer-another');
-  await page.getByRole('radio', { name: 'Amara Okafor' }).click();
+  await phone.pickObserver('Amara Okafor');
   await phone.tap('Continue with this observer');
   await phone.writeFeedback();
   await phone.handBack();
 
   await look('plan');
   await phone.write('Action plan', PLAN);
-  await page.getByRole('button', { name: 'Target date' }).click();
-  await page.getByRole('button', { name: /^Today/ }).click();
+  await phone.press(page.getByRole('button', { name: 'Target date' }));
+  await phone.press(page.getByRole('button', { name: /^Today/ }));
   await phone.sees('Clear date');
   await look('plan-date');
   wifi.on(SUBMIT, answer(422, { error: 'Observer no longer valid' }));
@@ -111,7 +113,7 @@ export async function tour({ phone, service, wifi }, look, startAt = '/') {
   await look('list');
   const details = { draft: 'Draft', rejected: 'Rejected', queued: 'Queued', long: LONG_NAME };
   for (const [name, text] of Object.entries(details)) {
-    await phone.row(text).getByRole('button').click();
+    await phone.tapRow(text);
     await phone.isOn('Observation');
     await look(`detail-${name}`);
     await phone.tap('Back');
@@ -119,7 +121,7 @@ export async function tour({ phone, service, wifi }, look, startAt = '/') {
   }
 
   wifi.mend();
-  await phone.row('Rejected').getByRole('button').click();
+  await phone.tapRow('Rejected');
   await phone.tap('Edit action plan');
   await phone.tap('Submit');
   await phone.sees('Observation submitted');

@@ -1,7 +1,7 @@
 import { inject } from '@angular/core';
 import { CanActivateFn, Router, Routes } from '@angular/router';
 import { Session } from './school/session';
-import { asOnlyPage } from './screens/shared/as-only-page';
+import { asOnlyPage } from './screens/parts/navigation/as-only-page';
 import { SignInScreen } from './screens/sign-in/sign-in-screen';
 
 const signedOut: CanActivateFn = async () => {

@@ -1,28 +1,30 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { Component, inject } from '@angular/core';
+import { Router } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
-import { NavController } from '@ionic/angular/nav-controller';
 import { Platform } from '@ionic/angular/platform';
-import { Router } from '@angular/router';
 import { leaveApp } from './device/shell';
+import { ignoreSecondTaps } from './screens/parts/navigation/single-tap';
+import { Confirmation, ConfirmationDialog } from './screens/parts/page/confirmation';
 
 @Component({
   selector: 'app-root',
-  imports: [IonApp, IonRouterOutlet],
-  template: '<ion-app><ion-router-outlet /></ion-app>',
-  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ConfirmationDialog, IonApp, IonRouterOutlet],
+  template: '<ion-app><ion-router-outlet /></ion-app><app-confirmation />',
 })
 export class App {
-  private readonly router = inject(Router);
-  private readonly navigation = inject(NavController);
-
   constructor() {
-    // Android's back: Ionic's own handler, one priority down, does nothing on a first page.
-    inject(Platform).backButton.subscribeWithPriority(1, () => {
-      if (['/home', '/sign-in'].includes(this.router.url)) return leaveApp();
-      return this.navigation
-        .pop()
-        .then((popped) => popped || this.navigation.navigateRoot('/home'));
+    ignoreSecondTaps();
+
+    // Android's back goes to a dialog, then to the page (priority 2), and then leaves the app.
+    const { backButton } = inject(Platform);
+    const confirmation = inject(Confirmation);
+    const router = inject(Router);
+    backButton.subscribeWithPriority(3, (passOn) =>
+      confirmation.question() ? confirmation.answer(false) : passOn(),
+    );
+    backButton.subscribeWithPriority(1, () => {
+      if (['/home', '/sign-in'].includes(router.url)) void leaveApp();
     });
   }
 }

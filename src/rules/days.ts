@@ -1,7 +1,7 @@
 import moment from 'moment';
+import type { Rotation } from './roster';
 
 const DAY = 'YYYY-MM-DD';
-const READABLE = 'D MMMM YYYY';
 
 export function isDay(text: string): boolean {
   return moment.utc(text, DAY, true).isValid();
@@ -14,5 +14,18 @@ export function dayFromNow(years: number): string {
 
 /** A day reads the same in every time zone. An instant reads as the device's date at the time. */
 export function formatDay(dayOrInstant: string): string {
-  return moment(dayOrInstant).format(READABLE);
+  return moment(dayOrInstant).format('D MMMM YYYY');
+}
+
+export function formatDayAndTime(instant: string): string {
+  return moment(instant).format('D MMMM YYYY, HH:mm');
+}
+
+export function formatSpan({
+  startDate,
+  endDate,
+}: Pick<Rotation, `${'start' | 'end'}Date`>): string {
+  const [start, end] = [moment(startDate), moment(endDate)];
+  const from = start.format(start.isSame(end, 'year') ? 'D MMM' : 'D MMM YYYY');
+  return `${from} – ${end.format('D MMM YYYY')}`;
 }

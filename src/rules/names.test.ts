@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { nameSearch, surnameMatches } from './names';
+import { nameSearch } from './name-search';
+import { surnameMatches } from './names';
 
 describe('the surname confirmation', () => {
   test.each([
@@ -40,8 +41,49 @@ describe('the surname confirmation', () => {
     ['김', '긴', false],
     ['สุข', 'สข', false],
     ['-', '-', false],
+    ['Okafor', 'Dr Okafor', true],
+    ['Okafor', 'prof. okafor', true],
+    ['Okafor', 'Dr.Okafor', true],
+    ['Okafor', 'Prof Dr Okafor, M.D., Ph.D.', true],
+    ['Okafor', 'Okafor FRCP', true],
+    ['Hale Jr.', 'Hale', true],
+    ['Hale Jr.', 'Hale, Jr', true],
+    ['Hale', 'Hale III', true],
+    ['Müller', 'Muller', true],
+    ['Müller', 'Mueller', true],
+    ['Mueller', 'Müller', true],
+    ['Sørensen', 'Soerensen', true],
+    ['Đorđević', 'Djordjevic', true],
+    ['Məmmədov', 'Mammadov', true],
+    ['Məmmədov', 'Memmedov', true],
+    ['Drew', 'Drew', true],
+    ['Do', 'Dr Do', true],
+    ['Senior', 'Mr Senior', true],
+    ['Drew', 'ew', false],
+    ['Okafor', 'Dr', false],
+    ['Okafor', 'Dr Chen', false],
+    ['Okafor', 'Chen Okafor', false],
+    ['Hale Jr.', 'Jr', false],
+    ['Tran Do', 'Tran', false],
+    ['Müller', 'Möller', false],
+    ['Moe', 'Mo', false],
   ])('%s typed as %s matches: %s', (surname, typed, matches) => {
-    expect(surnameMatches(surname, typed)).toBe(matches);
+    expect(surnameMatches({ surname, fullName: `Given ${surname}` }, typed)).toBe(matches);
+  });
+
+  test.each([
+    ['Amara N. Okafor', 'Okafor', 'Amara Okafor', true],
+    ['Amara N. Okafor', 'Okafor', 'Dr A. Okafor', true],
+    ['Amara N. Okafor', 'Okafor', 'Okafor, Amara', true],
+    ['Dr Amara Okafor', 'Okafor', 'Amara Okafor', true],
+    ['Đặng Thu Hà', 'Đặng', 'Dang Thu Ha', true],
+    ['王伟', '王', '王伟', true],
+    ['Amara Okafor', 'Okafor', 'Amara', false],
+    ['Amara Okafor', 'Okafor', 'Amara Chen', false],
+    ['Minh Do', 'Do', 'Minh', false],
+    ['Amara Okafor', 'Okafor', 'Okafor '.repeat(10_000), false],
+  ])('%s (%s), case %#', (fullName, surname, typed, matches) => {
+    expect(surnameMatches({ surname, fullName }, typed)).toBe(matches);
   });
 });
 
@@ -57,5 +99,25 @@ describe('the observer search', () => {
     ['.*z', []],
   ])('"%s" finds %j', (query, found) => {
     expect(search(query)).toEqual(found);
+  });
+
+  const crowd = [
+    'Alice Collins',
+    'Lina Drew',
+    'Amara Okafor',
+    'Wei Li',
+    'Minh Do',
+    'Jo Smith-Müller',
+  ];
+  test.each([
+    ['Li', ['Wei Li', 'Lina Drew', 'Alice Collins']],
+    ['Dr Okafor', ['Amara Okafor']],
+    ['prof. li', ['Wei Li', 'Lina Drew', 'Alice Collins']],
+    ['Dr', ['Lina Drew']],
+    ['Dr Do', ['Minh Do']],
+    ['mueller', ['Jo Smith-Müller']],
+    ['smith-muller', ['Jo Smith-Müller']],
+  ])('"%s" ranks %j', (query, found) => {
+    expect(nameSearch(crowd, (name) => name)(query)).toEqual(found);
   });
 });

@@ -1,3 +1,5 @@
+import type { Observer } from './roster';
+
 /** Letters that Unicode does not split into a base and an accent, as a plain keyboard types them. */
 const PLAIN_SPELLINGS: Readonly<Record<string, string>> = {
   æ: 'ae',
@@ -32,6 +34,23 @@ const PLAIN_SPELLINGS: Readonly<Record<string, string>> = {
   ک: 'ك',
 };
 
+const SPELLED_OUT: Readonly<Record<string, string>> = {
+  ä: 'ae',
+  ö: 'oe',
+  ü: 'ue',
+  ø: 'oe',
+  å: 'aa',
+  đ: 'dj',
+  ə: 'a',
+};
+
+/** What goes before or after a clinician's name, folded. */
+const TITLES =
+  /^(dra?|dre|doctor|doc|prof|professor|assoc|aprof|mr|mrs|ms|miss|mx|sir|dame|sister|nurse|med|md|do|phd|mph|mbbs|mbchb|rn|np|pa|f(rc|ac)[a-z]{1,3}|mrc[a-z]{1,3})$/;
+const GENERATIONS = /^(jr|jnr|junior|sr|snr|senior|ii|iii|iv)$/;
+/** Keeps a pasted paragraph from being searched for a surname. */
+const MOST_WORDS = 20;
+
 /** In these scripts marks are optional. In others, such as Devanagari or kana, they spell the name. */
 const ACCENTED_LETTER = /([\p{sc=Latn}\p{sc=Grek}\p{sc=Cyrl}\p{sc=Arab}\p{sc=Hebr}])\p{M}+/gu;
 
@@ -48,19 +67,39 @@ export function foldName(name: string): string {
     .replace(/[^a-z]/gu, (letter) => PLAIN_SPELLINGS[letter] ?? letter);
 }
 
-export function surnameMatches(surname: string, typed: string): boolean {
-  const folded = foldName(typed);
-  return folded !== '' && folded === foldName(surname);
+/** The name as it is folded, and as a passport would spell it out. */
+export function spellingsOf(name: string): string[] {
+  const lowerCase = name.normalize().toLowerCase();
+  const spelledOut = lowerCase.replace(/[^ -~]/gu, (letter) => SPELLED_OUT[letter] ?? letter);
+  return spelledOut === lowerCase ? [foldName(name)] : [foldName(name), foldName(spelledOut)];
 }
 
-/** Finds the items whose name holds every word of a query. */
-export function nameSearch<T>(
-  items: readonly T[],
-  nameOf: (item: T) => string,
-): (query: string) => readonly T[] {
-  const names = items.map((item) => foldName(nameOf(item)));
-  return (query) => {
-    const words = query.split(/\s+/).map(foldName);
-    return items.filter((_item, index) => words.every((word) => names[index]?.includes(word)));
-  };
+/** A full stop parts "Dr.Okafor", but not "M.D." */
+export function wordsOf(name: string): string[] {
+  return name.split(/[\s,]+|(?<=\p{L}{2})\.(?=\p{L}{2})/u).filter((word) => foldName(word));
+}
+
+export function isTitle(word: string): boolean {
+  return TITLES.test(foldName(word)) || GENERATIONS.test(foldName(word));
+}
+
+/** The whole surname must be there. Titles and the observer's other names may stand around it. */
+export function surnameMatches(
+  { surname, fullName }: Pick<Observer, 'surname' | 'fullName'>,
+  typed: string,
+): boolean {
+  const bare = wordsOf(surname).filter(
+    (word, index) => !index || !GENERATIONS.test(foldName(word)),
+  );
+  const accepted = [surname, bare.join(' '), fullName].flatMap(spellingsOf).filter(Boolean);
+  const otherNames = wordsOf(fullName).flatMap((word) => [...spellingsOf(word), foldName(word)[0]]);
+  const isExtra = (word: string): boolean =>
+    isTitle(word) || spellingsOf(word).some((spelling) => otherNames.includes(spelling));
+
+  const words = wordsOf(typed);
+  if (words.length > MOST_WORDS) return false;
+  const isSurname = (from: number, to: number): boolean =>
+    spellingsOf(words.slice(from, to).join('')).some((spelling) => accepted.includes(spelling)) &&
+    [...words.slice(0, from), ...words.slice(to)].every(isExtra);
+  return words.some((_first, from) => words.some((_last, last) => isSurname(from, last + 1)));
 }

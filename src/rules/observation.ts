@@ -11,6 +11,8 @@ export const Summary = v.object({
   rotationId: v.string(),
   rotationName: v.string(),
   encounterTypeName: v.string(),
+  /** Missing from a history that release 1.0 stored. */
+  observerId: v.optional(v.string()),
   observerName: v.string(),
   createdAt: v.string(),
   submittedAt: v.nullable(v.string()),
@@ -42,6 +44,10 @@ export const Observation = v.object({
   serverError: v.nullable(v.string()),
 });
 export type Observation = v.InferOutput<typeof Observation>;
+
+/** The device's copy of a submitted observation. Release 1.0 kept only the text. */
+export const Copy = v.object({ ...v.partial(Observation).entries, ...Narrative.entries });
+export type Copy = v.InferOutput<typeof Copy>;
 
 /** An observation as the device keeps it. */
 export const DeviceRecord = v.object({

@@ -9,14 +9,18 @@ export interface RotationProgress {
   readonly waiting: number;
 }
 
-/** One entry for each id, newest first. The service's word that a record is Submitted is final. */
+export type Phase = 'current' | 'upcoming' | 'ended';
+
+/** One entry for each id, the last observed first. The service's word on a record is final. */
 export function combine(onDevice: readonly Summary[], onService: readonly Summary[]): Summary[] {
   const byId = new Map([...onDevice, ...onService].map((summary) => [summary.id, summary]));
-  return [...byId.values()].sort((a, b) => (lastMoved(a) < lastMoved(b) ? 1 : -1));
+  return [...byId.values()].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 }
 
-export function lastMoved(summary: Summary): string {
-  return summary.submittedAt ?? summary.createdAt;
+/** By its dates alone. Whether a rotation is active says only whether it takes observations. */
+export function phaseOf({ startDate, endDate }: Rotation, today: string): Phase {
+  if (today < startDate) return 'upcoming';
+  return today > endDate ? 'ended' : 'current';
 }
 
 export function progressOf(rotation: Rotation, combined: readonly Summary[]): RotationProgress {

@@ -5,3 +5,6 @@ export const REFUSALS = {
   observer: 'Observer no longer valid',
   id: 'This observation id is already in use',
 } as const;
+
+/** The reason on a record that the service has lost, and that the device cannot send again. */
+export const LOST = "The school's records no longer hold this observation";

@@ -13,12 +13,13 @@ export type Domain = (typeof DOMAINS)[number];
 export const ROLES = ['faculty', 'resident', 'nurse', 'other'] as const;
 export type Role = (typeof ROLES)[number];
 
-export interface User {
-  readonly id: string;
-  readonly displayName: string;
+export const User = v.object({
+  id: v.string(),
+  displayName: v.string(),
   /** Null for an account that is not on the roster. */
-  readonly programmeYear: number | null;
-}
+  programmeYear: v.nullable(v.number()),
+});
+export type User = v.InferOutput<typeof User>;
 
 export const Rotation = v.object({
   id: v.string(),

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { combine, progressOf } from './progress';
+import { combine, phaseOf, progressOf } from './progress';
 import * as status from './status';
 
 const now = new Date('2027-01-12T10:00:00Z');
@@ -69,9 +69,26 @@ describe('surname mismatches', () => {
     expect(status.handBack('  ', now)(draft).surnameMismatches).toBe(0);
   });
 
-  test('cancelling does not forgive them', () => {
-    const resumed = after(draft, miss, miss, status.cancelObserverMode, status.resume);
-    expect(resumed).toMatchObject({ surnameMismatches: 2, observerAttested: false });
+  test('one is not counted while the rest is incomplete, or when it is tried again unedited', () => {
+    expect(miss({ ...draft, toImprove: 'Short' }).surnameMismatches).toBe(0);
+    expect(miss({ ...draft, observerAttested: false }).surnameMismatches).toBe(0);
+    expect(after(draft, miss, status.handBack('Chen', now, false)).surnameMismatches).toBe(1);
+  });
+
+  test('Cancel clears them, so that the real author can finish', () => {
+    const cancelled = after(draft, miss, miss, miss, status.cancelObserverMode);
+    expect(cancelled).toMatchObject({ surnameMismatches: 0, observerAttested: false });
+  });
+
+  test('a Draft that release 1.0 closed with three opens with fresh tries', () => {
+    const stuck = { ...draft, open: undefined, surnameMismatches: 3 };
+    expect(status.resume(stuck).surnameMismatches).toBe(0);
+  });
+
+  test('a corrected surname applies until the record is signed', () => {
+    const correct = status.respellObserver({ ...okafor, surname: 'Okafor-Eze' });
+    expect(after(draft, correct, status.handBack('okafor eze', now)).status).toBe('FeedbackGiven');
+    expect(correct(given)).toBe(given);
   });
 
   test('after the third, only a different observer can go on', () => {
@@ -99,4 +116,14 @@ test('progress counts each Submitted id once, from device and service together',
     complete: true,
     waiting: 1,
   });
+});
+
+test.each([
+  ['2027-01-04', 'upcoming'],
+  ['2027-01-05', 'current'],
+  ['2027-03-01', 'current'],
+  ['2027-03-02', 'ended'],
+])('on %s an inactive rotation of 5 January to 1 March is %s', (today, phase) => {
+  const dates = { startDate: '2027-01-05', endDate: '2027-03-01' };
+  expect(phaseOf({ ...dates, active: false }, today)).toBe(phase);
 });

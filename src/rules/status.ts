@@ -1,7 +1,17 @@
-import type { DeviceRecord, Feedback, Narrative, Observation, Plan, Summary } from './observation';
+import * as v from 'valibot';
 import { surnameMatches } from './names';
+import type {
+  Copy,
+  DeviceRecord,
+  Feedback,
+  Narrative,
+  Observation,
+  Plan,
+  Summary,
+} from './observation';
+import { LOST } from './refusals';
 import type { EncounterType, Observer, Rotation } from './roster';
-import { COMMENT_LIMIT, FEEDBACK_LIMIT, lengthFault, PLAN_LIMIT } from './text-limits';
+import { CompleteFeedback, Submission } from './submission';
 
 /**
  * A step in a record's life. One that does not apply returns the record itself, which is how a
@@ -27,6 +37,18 @@ const BLANK: Narrative = {
   planTargetDate: null,
 };
 
+const NOT_IN_SUMMARY: Omit<DeviceRecord, Exclude<keyof Summary, 'observerId'>> = {
+  ...BLANK,
+  learnerId: '',
+  encounterTypeId: '',
+  observerId: '',
+  observerSurname: '',
+  observerAttested: false,
+  surnameMismatches: 0,
+  attestedAt: null,
+  serverError: null,
+};
+
 export function isLocked(record: DeviceRecord): boolean {
   return record.status === 'Draft' && record.open === true;
 }
@@ -35,8 +57,12 @@ export function needsAnotherObserver(record: DeviceRecord): boolean {
   return record.surnameMismatches >= SURNAME_TRIES;
 }
 
-export function awaitsPlan({ status }: Summary): boolean {
-  return status === 'FeedbackGiven' || status === 'Rejected';
+export function isLost({ serverError }: DeviceRecord): boolean {
+  return serverError === LOST;
+}
+
+export function awaitsPlan(record: DeviceRecord): boolean {
+  return record.status === 'FeedbackGiven' || (record.status === 'Rejected' && !isLost(record));
 }
 
 export function isPlanOpen(record: DeviceRecord): boolean {
@@ -44,8 +70,8 @@ export function isPlanOpen(record: DeviceRecord): boolean {
 }
 
 /** Still the learner's to resume or delete: neither with the service nor on its way there. */
-export function isUnfinished(summary: Summary): boolean {
-  return summary.status === 'Draft' || awaitsPlan(summary);
+export function isUnfinished({ status }: Summary): boolean {
+  return status !== 'Queued' && status !== 'Submitted';
 }
 
 export function startDraft(
@@ -55,7 +81,7 @@ export function startDraft(
   now: Date,
 ): DeviceRecord {
   return {
-    ...BLANK,
+    ...NOT_IN_SUMMARY,
     ...authoredBy(observer),
     id,
     learnerId,
@@ -64,21 +90,21 @@ export function startDraft(
     rotationName: rotation.name,
     encounterTypeId: encounterType.id,
     encounterTypeName: encounterType.name,
-    attestedAt: null,
     createdAt: now.toISOString(),
     submittedAt: null,
-    serverError: null,
     open: true,
   };
 }
 
 export const resume: Change = when((record) => isUnfinished(record) && !record.open, {
   open: true,
+  surnameMismatches: 0,
 });
 
 export const cancelObserverMode: Change = when(isLocked, {
   open: undefined,
   observerAttested: false,
+  surnameMismatches: 0,
 });
 
 export const leavePlan: Change = when(isPlanOpen, { open: undefined });
@@ -87,17 +113,26 @@ export function writeFeedback(input: Partial<ObserverInput>): Change {
   return when(isLocked, input);
 }
 
-/** With complete feedback, either confirms its author or counts a mismatch. */
-export function handBack(typedSurname: string, now: Date): Change {
+/** With complete feedback, either confirms its author or counts a mismatch, if the try is new. */
+export function handBack(typed: string, now: Date, isNewTry = true): Change {
   return (record) => {
-    if (!isLocked(record) || needsAnotherObserver(record) || !typedSurname.trim()) return record;
-    if (!surnameMatches(record.observerSurname, typedSurname)) {
-      const counted = { ...record, surnameMismatches: record.surnameMismatches + 1 };
-      return needsAnotherObserver(counted) ? { ...counted, observerAttested: false } : counted;
+    const ready = isLocked(record) && !needsAnotherObserver(record) && typed.trim() !== '';
+    if (!ready || !v.is(CompleteFeedback, record)) return record;
+    if (surnameMatches({ surname: record.observerSurname, fullName: record.observerName }, typed)) {
+      return { ...record, status: 'FeedbackGiven', attestedAt: now.toISOString() };
     }
-    if (!feedbackIsComplete(record)) return record;
-    return { ...record, status: 'FeedbackGiven', attestedAt: now.toISOString() };
+    if (!isNewTry) return record;
+    const counted = { ...record, surnameMismatches: record.surnameMismatches + 1 };
+    return needsAnotherObserver(counted) ? { ...counted, observerAttested: false } : counted;
   };
+}
+
+/** Until it is signed, a record follows the roster's spelling of its observer. */
+export function respellObserver({ id, fullName, surname }: Observer): Change {
+  return when(({ status, observerId }) => status === 'Draft' && observerId === id, {
+    observerName: fullName,
+    observerSurname: surname,
+  });
 }
 
 export function replaceObserver(observer: Observer): Change {
@@ -113,7 +148,7 @@ export function writePlan(plan: Partial<Plan>): Change {
 }
 
 export const queue: Change = when(
-  (record) => awaitsPlan(record) && lengthFault(record.actionPlan, PLAN_LIMIT) === null,
+  (record) => awaitsPlan(record) && v.is(Submission.entries.actionPlan, record.actionPlan),
   { status: 'Queued', serverError: null, open: undefined },
 );
 
@@ -124,6 +159,19 @@ export function reject(serverError: string): Change {
 /** The service holds the text from here on, so the record shrinks and fits a full device. */
 export function acknowledge(stored: Observation): Change {
   return when(({ status }) => status !== 'Submitted', { ...stored, ...BLANK, open: undefined });
+}
+
+/** The service has lost a record that it had accepted. A whole copy is queued again. */
+export function recall(
+  summary: Summary,
+  receipt: DeviceRecord | null,
+  copy: Copy | null,
+): DeviceRecord {
+  if (receipt && receipt.status !== 'Submitted') return receipt;
+  const record = { ...NOT_IN_SUMMARY, ...summary, ...receipt, ...copy, submittedAt: null };
+  return copy && record.attestedAt
+    ? { ...record, status: 'Queued' }
+    : { ...record, status: 'Rejected', serverError: LOST };
 }
 
 /** What the service makes of a record that it accepts. */
@@ -148,13 +196,4 @@ function authoredBy(
     observerAttested: false,
     surnameMismatches: 0,
   };
-}
-
-function feedbackIsComplete(record: DeviceRecord): boolean {
-  const faults = [
-    lengthFault(record.wentWell, FEEDBACK_LIMIT),
-    lengthFault(record.toImprove, FEEDBACK_LIMIT),
-    ...Object.values(record.domainComments).map((text) => lengthFault(text, COMMENT_LIMIT)),
-  ];
-  return record.observerAttested && faults.every((fault) => fault === null);
 }

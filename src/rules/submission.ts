@@ -20,6 +20,21 @@ function textWithin(limit: TextLimit): v.GenericSchema<string> {
   );
 }
 
+/** What an observer must have given, both to hand back and for the service to accept it. */
+export const CompleteFeedback = v.object({
+  wentWell: textWithin(FEEDBACK_LIMIT),
+  toImprove: textWithin(FEEDBACK_LIMIT),
+  domainComments: v.optional(
+    v.record(
+      v.picklist(DOMAINS, 'Not a domain'),
+      textWithin(COMMENT_LIMIT),
+      'Must map domains to text',
+    ),
+    {},
+  ),
+  observerAttested: v.literal(true, 'The observer must confirm the observation'),
+});
+
 /** What the service takes from a device. It sets the learner, names and `submittedAt` itself. */
 export const Submission = v.object(
   {
@@ -33,17 +48,7 @@ export const Submission = v.object(
     rotationId: Id,
     encounterTypeId: Id,
     observerId: Id,
-    wentWell: textWithin(FEEDBACK_LIMIT),
-    toImprove: textWithin(FEEDBACK_LIMIT),
-    domainComments: v.optional(
-      v.record(
-        v.picklist(DOMAINS, 'Not a domain'),
-        textWithin(COMMENT_LIMIT),
-        'Must map domains to text',
-      ),
-      {},
-    ),
-    observerAttested: v.literal(true, 'The observer must confirm the observation'),
+    ...CompleteFeedback.entries,
     attestedAt: Instant,
     actionPlan: textWithin(PLAN_LIMIT),
     planTargetDate: v.nullish(Day, null),

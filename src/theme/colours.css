@@ -9,6 +9,9 @@
   --muted: #5c5c66;
   --accent: #0b5cd5;
   --on-accent: #fff;
+  --lead: #0b5cd5;
+  --on-lead: #fff;
+  --on-lead-muted: #e3edff;
   --good: #176b35;
   --waiting: #7d4e00;
   --bad: #b3201a;
@@ -33,6 +36,7 @@
     --muted: #a6a6b0;
     --accent: #6cabff;
     --on-accent: #04142e;
+    --lead: #17489c;
     --good: #5fd68a;
     --waiting: #ffc45c;
     --bad: #ff8f87;
@@ -47,8 +51,7 @@
 }
 
 app-observer-mode {
-  /* Gives the tick box and radios a white face, which stands out on navy. */
-  color-scheme: light;
+  color-scheme: dark;
   --ground: #0c2150;
   --surface: #18336e;
   --pressed: #264587;
@@ -73,12 +76,10 @@ app-observer-mode {
   --ion-border-color: var(--line);
   --ion-toolbar-background: var(--ground);
   --ion-toolbar-color: var(--ink);
-  --ion-overlay-background-color: var(--overlay);
   --ion-color-primary: var(--accent);
   --ion-color-primary-contrast: var(--on-accent);
   --ion-color-primary-shade: var(--accent);
   --ion-color-primary-tint: var(--accent);
-  --ion-color-danger: var(--bad);
   --ion-text-color-step-150: var(--ink);
   --ion-text-color-step-200: var(--ink);
   --ion-text-color-step-300: var(--muted);

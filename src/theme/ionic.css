@@ -1,7 +1,6 @@
 /* Brings Ionic's controls to one look in both of its modes, and to 44 px targets. */
 
-ion-content,
-ion-footer {
+app-page {
   --gutter: max(16px, (100vw - 640px) / 2);
   --gutter-start: max(var(--gutter), var(--ion-safe-area-left, 0px));
   --gutter-end: max(var(--gutter), var(--ion-safe-area-right, 0px));
@@ -17,38 +16,20 @@ ion-content {
   overflow-wrap: anywhere;
 }
 
-ion-header.md,
-ion-footer.md {
-  box-shadow: none;
-}
-
-ion-header ion-toolbar {
-  --min-height: 52px;
-  --border-width: 0 0 1px;
-  --border-color: var(--line);
-}
-
-ion-title h1 {
-  margin: 0;
-  font: inherit;
-  font-weight: 600;
-}
-
-ion-footer {
-  padding: 12px var(--gutter-end) calc(12px + var(--ion-safe-area-bottom, 0px)) var(--gutter-start);
+app-page > footer {
+  display: grid;
+  gap: 4px;
+  padding: 12px var(--gutter-end) calc(8px + var(--ion-safe-area-bottom, 0px)) var(--gutter-start);
   border-top: 1px solid var(--line);
   background: var(--ground);
 }
 
-ion-footer ion-button.button + ion-button {
-  margin: 4px 0 -4px;
-}
-
-ion-button.button {
-  --border-radius: 12px;
+ion-button {
+  --border-radius: 14px;
   --box-shadow: none;
+  --ripple-color: #000;
   min-width: 44px;
-  min-height: 44px;
+  min-height: 52px;
   margin: 0;
   font-size: 1.0625rem;
   font-weight: 600;
@@ -56,29 +37,17 @@ ion-button.button {
   text-transform: none;
 }
 
-ion-button.button-block.button-solid {
-  --ripple-color: #000;
-  min-height: 52px;
-}
-
-ion-button.button-clear {
-  --color: var(--accent);
+ion-button[fill='clear'] {
+  --color: var(--tone, var(--accent));
+  --ripple-color: currentColor;
   --padding-start: 8px;
   --padding-end: 8px;
+  min-height: 44px;
   font-weight: 500;
 }
 
-ion-button.destructive {
-  --color: var(--bad);
-}
-
-/* The bar's height is fixed, so its text grows only as far as the platform's own bars let it. */
-ion-toolbar ion-button.button {
+ion-toolbar ion-button {
   font-size: min(1.0625rem, 22px);
-}
-
-ion-toolbar ion-button.button ion-icon {
-  font-size: 26px;
 }
 
 ion-button::part(native):focus-visible,
@@ -110,8 +79,7 @@ ion-button::part(native):focus-visible,
   outline: 2px solid var(--bad);
 }
 
-ion-searchbar.sc-ion-searchbar-ios-h,
-ion-searchbar.sc-ion-searchbar-md-h {
+ion-searchbar.search {
   --background: var(--surface);
   --border-radius: 12px;
   --box-shadow: inset 0 0 0 1px var(--field-line);
@@ -120,32 +88,14 @@ ion-searchbar.sc-ion-searchbar-md-h {
   padding: 0 0 12px;
 }
 
-ion-searchbar .searchbar-input-container input.searchbar-input {
+/* iOS zooms in on a field whose text is under 16 px. */
+ion-content .box,
+ion-content ion-searchbar.search input {
+  font-size: max(1.0625rem, 16px);
+}
+
+ion-searchbar.search input,
+ion-searchbar.search button {
+  min-width: 44px;
   min-height: 44px;
-}
-
-ion-searchbar .searchbar-input-container button.searchbar-clear-button {
-  width: 44px;
-}
-
-ion-alert.hydrated {
-  --backdrop-opacity: 0.55;
-}
-
-ion-alert .alert-wrapper .alert-message {
-  font-size: 0.9375rem;
-}
-
-ion-alert .alert-button.alert-button {
-  min-height: 44px;
-  text-transform: none;
-}
-
-ion-alert .alert-button.alert-button-role-cancel {
-  font-weight: 700;
-}
-
-ion-alert .alert-button.alert-button-role-destructive {
-  color: var(--bad);
-  font-weight: 400;
 }

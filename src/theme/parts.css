@@ -1,15 +1,23 @@
 /* The parts that several screens share. */
 
-h2,
-h3 {
-  margin: 24px 0 8px;
+h2 {
+  margin: 4px 0 16px;
   font-size: 1.375rem;
   font-weight: 700;
 }
 
-h3 {
-  font-size: 1.0625rem;
+h3,
+strong {
+  font-size: inherit;
   font-weight: 600;
+}
+
+.eyebrow,
+.note h3 {
+  margin: 0 0 6px;
+  color: var(--tone, var(--muted));
+  font-size: 0.875rem;
+  font-weight: 700;
 }
 
 p {
@@ -31,7 +39,7 @@ p {
   margin: 0 0 16px;
   padding: 0;
   overflow: hidden;
-  border-radius: 12px;
+  border-radius: 16px;
   background: var(--surface);
   list-style: none;
 }
@@ -61,20 +69,59 @@ p {
 }
 
 :is(button, label).row {
-  background: var(--surface);
+  background: var(--tint, var(--surface));
   cursor: pointer;
+}
+
+label.row:has([type='radio']:checked) {
+  background: var(--accent-tint);
 }
 
 :is(button, label).row:active {
   background: var(--pressed);
 }
 
+/* Drawn here, since the browser's own are solid white on navy and look selected. */
 label.row > input {
   flex: none;
   width: 26px;
   height: 26px;
   margin: 0;
-  accent-color: var(--accent);
+  appearance: none;
+  border: 2px solid var(--field-line);
+  border-radius: 6px;
+}
+
+label.row > [type='radio'] {
+  border-radius: 50%;
+}
+
+label.row > input:checked {
+  border-color: var(--accent);
+  background: var(--accent);
+  forced-color-adjust: none;
+}
+
+label.row > input:checked::after {
+  content: '';
+  display: block;
+  height: 100%;
+  background: var(--on-accent);
+  clip-path: polygon(16% 54%, 26% 44%, 41% 59%, 74% 24%, 85% 35%, 41% 80%);
+}
+
+.initials::before {
+  content: attr(data-initials);
+  display: grid;
+  place-items: center;
+  width: 40px;
+  height: 40px;
+  border-radius: 50%;
+  background: var(--accent-tint);
+  color: var(--accent);
+  font-size: 15px;
+  font-weight: 600;
+  white-space: nowrap;
 }
 
 button.row::after {
@@ -83,7 +130,7 @@ button.row::after {
   width: 9px;
   height: 9px;
   margin-inline: 2px;
-  border: solid var(--field-line);
+  border: solid var(--tone, var(--field-line));
   border-width: 2px 2px 0 0;
   transform: rotate(45deg);
 }
@@ -117,6 +164,10 @@ button.row[aria-expanded='true']::after {
 .bad {
   --tone: var(--bad);
   --tint: var(--bad-tint);
+}
+
+.plan {
+  --tone: var(--accent);
 }
 
 .tag,
@@ -161,14 +212,13 @@ button.row[aria-expanded='true']::after {
   font-size: 56px;
 }
 
-.actions {
-  display: grid;
-  gap: 4px;
-  margin-top: 24px;
+app-text-field {
+  display: block;
+  margin-bottom: 20px;
 }
 
 .field-label {
-  margin-bottom: 8px;
+  margin: 20px 0 8px;
   font-weight: 600;
 }
 
@@ -180,14 +230,27 @@ button.row[aria-expanded='true']::after {
   margin-top: 6px;
 }
 
-/* Text that someone wrote, with their line breaks. */
+.facts {
+  margin: -8px 0 16px;
+}
+
+/* One part of what an observer or a learner wrote. */
+.note {
+  margin-bottom: 8px;
+  padding: 12px 16px 14px;
+  border-radius: 16px;
+  background: var(--surface);
+}
+
+/* Keeps the writer's line breaks, and lets each line run in its own direction. */
 .written {
   white-space: pre-wrap;
+  unicode-bidi: plaintext;
 }
 
 /* Keeps its line when empty, so that the page does not jump as it comes and goes. */
 .saved {
   min-height: 1.35em;
-  margin-top: 4px;
+  margin-top: 8px;
   text-align: center;
 }

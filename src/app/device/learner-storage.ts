@@ -42,6 +42,14 @@ export class LearnerStorage {
     await this.device.write(this.prefix + key, value);
   }
 
+  /** For what the service can give again. Resolves to whether it was stored. */
+  writeIfPossible(key: string, value: unknown): Promise<boolean> {
+    return this.inTurn(() => this.write(key, value)).then(
+      () => true,
+      () => false,
+    );
+  }
+
   remove(key: string): Promise<void> {
     return this.device.remove(this.prefix + key);
   }

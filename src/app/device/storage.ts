@@ -42,7 +42,7 @@ export class DeviceStorage {
     try {
       await this.preferences.set(entry);
     } catch (error) {
-      if (isSpare(key)) throw error;
+      if (isSpare(key) || !isStorageFull(error)) throw error;
       await Promise.all((await this.keys()).filter(isSpare).map((spare) => this.remove(spare)));
       await this.preferences.set(entry);
     }
@@ -51,6 +51,10 @@ export class DeviceStorage {
   remove(key: string): Promise<void> {
     return this.preferences.remove({ key });
   }
+}
+
+export function isStorageFull(error: unknown): boolean {
+  return error instanceof DOMException && error.name === 'QuotaExceededError';
 }
 
 function isSpare(key: string): boolean {

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { PLAN, TO_IMPROVE, WENT_WELL } from '../../../e2e/support/samples';
-import { ENCOUNTER, SimulatedDevice } from '../../../e2e/support/simulated-device';
+import { emptyRead, ENCOUNTER, SimulatedDevice } from '../../../e2e/support/simulated-device';
 import { accept, handBack, startDraft, writeFeedback } from '../../rules/status';
 
 beforeEach(() => vi.useFakeTimers({ now: 0 }));
@@ -9,17 +9,17 @@ afterEach(() => vi.useRealTimers());
 /** Submits one record to a service that gives `reply`, and notes the second of each attempt. */
 async function submitTo(reply) {
   const attempts = [];
-  const device = new SimulatedDevice(({ method, body }) => {
-    if (method === 'GET') return { status: 200, body: [] };
+  const device = new SimulatedDevice(({ method, url, body }) => {
+    if (method === 'GET') return emptyRead({ url });
     attempts.push(Date.now() / 1000);
     return reply(body);
   });
   const workspace = await device.boot().open('s1001', 'token');
-  await workspace.store.add(startDraft('r1', 's1001', ENCOUNTER, new Date()));
+  await workspace.add(startDraft('r1', 's1001', ENCOUNTER, new Date()));
   const feedback = { wentWell: WENT_WELL, toImprove: TO_IMPROVE, observerAttested: true };
-  await workspace.store.change('r1', writeFeedback(feedback), handBack('Okafor', new Date()));
+  await workspace.change('r1', writeFeedback(feedback), handBack('Okafor', new Date()));
   await workspace.submit('r1', { actionPlan: PLAN, planTargetDate: null });
-  return { attempts, workspace, status: () => workspace.store.get('r1').status };
+  return { attempts, workspace, status: () => workspace.record('r1').status };
 }
 
 test('the wait doubles from 1 s to 60 s', async () => {

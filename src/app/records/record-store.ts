@@ -43,29 +43,25 @@ export class RecordStore {
 
   /** Adding an id again does nothing, so a repeated tap makes one record. */
   add(record: DeviceRecord): Promise<void> {
-    return this.storage.inTurn(async () => {
-      if (this.get(record.id)) return;
-      await this.storage.write(FOLDER + record.id, record);
-      this.show(record.id, record);
-    });
+    return this.put(record.id, (stored) => stored ?? record);
   }
 
-  /** Applies the changes to what is stored now, which another tab may have moved on or deleted. */
   change(id: string, ...changes: Change[]): Promise<void> {
-    return this.storage.inTurn(async () => {
-      const stored = await this.read(id);
-      const changed = stored && changes.reduce((record, change) => change(record), stored);
-      if (changed !== stored) await this.storage.write(FOLDER + id, changed);
-      this.show(id, changed);
-    });
+    return this.put(id, (stored) => stored && changes.reduce((last, next) => next(last), stored));
   }
 
   delete(id: string): Promise<void> {
+    return this.put(id, (stored) => (stored && isUnfinished(stored) ? null : stored));
+  }
+
+  /** Starts from what is stored now, which another tab may have moved on or deleted. */
+  put(id: string, next: (stored: DeviceRecord | null) => DeviceRecord | null): Promise<void> {
     return this.storage.inTurn(async () => {
       const stored = await this.read(id);
-      const kept = stored && !isUnfinished(stored) ? stored : null;
-      if (!kept) await this.storage.remove(FOLDER + id);
-      this.show(id, kept);
+      const record = next(stored);
+      if (!record) await this.storage.remove(FOLDER + id);
+      else if (record !== stored) await this.storage.write(FOLDER + id, record);
+      this.show(id, record);
     });
   }
 

@@ -3,8 +3,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { startInProcess } from '../../../e2e/support/in-process';
-import { ENCOUNTER, SimulatedDevice } from '../../../e2e/support/simulated-device';
+import { emptyRead, ENCOUNTER, SimulatedDevice } from '../../../e2e/support/simulated-device';
 import { progressOf } from '../../rules/progress';
+import { LOST } from '../../rules/refusals';
 import * as status from '../../rules/status';
 
 const RUNS = 1000;
@@ -23,11 +24,18 @@ afterAll(async () => {
   await service.stop();
 });
 
+const planOf = ({ actionPlan, planTargetDate }) => ({ actionPlan, planTargetDate });
+
 /** Two learners share a device. `confirmed` is what the app has told them is saved. */
 class Ward {
   learners = ['a', 'b'].map((name) => `${name}${runCount}`);
   tokens = new Map();
   confirmed = new Map();
+  /** For each record, the plan last submitted, and any that the service has held. */
+  plans = new Map();
+  wrongPlans = [];
+  backedUp = [];
+  wasFull = false;
   network = 'fine';
   lateReplies = [];
   requestsInFlight = 0;
@@ -43,12 +51,20 @@ class Ward {
     await this.restart();
   }
 
-  async ask({ method, url, body, token }) {
+  async ask({ method, url, body, token, tag }) {
     this.requestsInFlight++;
-    const headers = { authorization: `Bearer ${token}` };
+    const headers = { authorization: `Bearer ${token}`, ...(tag && { 'if-none-match': tag }) };
+    const plans = this.plans.get(body?.id);
+    const allowed = plans && [plans.latest, ...plans.held].map((plan) => JSON.stringify(plan));
     const reply = await service.http.inject({ method, url, payload: body ?? undefined, headers });
     this.requestsInFlight--;
-    return { status: reply.statusCode, body: reply.json() };
+    if (reply.statusCode === 201) {
+      const plan = planOf(reply.json());
+      if (!allowed.includes(JSON.stringify(plan))) this.wrongPlans.push(plan);
+      plans.held.push(plan);
+    }
+    const { etag = '' } = reply.headers;
+    return { status: reply.statusCode, body: reply.body && reply.json(), headers: { etag } };
   }
 
   async carry(request) {
@@ -58,7 +74,7 @@ class Ward {
     if (network === '401') return { status: 401, body: { error: 'Sign in again' } };
     if (network === '422' && request.body) return { status: 422, body: { error: 'No' } };
     // The lists of choices play no part here, and fetching them would triple the run time.
-    if (request.url === '/me/rotations') return { status: 200, body: [] };
+    if (!request.url.endsWith('/observations')) return emptyRead(request);
     const reply = await this.ask(request);
     if (network === 'reply late') await new Promise((deliver) => this.lateReplies.push(deliver));
     return network === 'reply lost' ? { status: 0 } : reply;
@@ -72,8 +88,17 @@ class Ward {
   async signIn() {
     this.app?.close();
     const [id] = this.learners;
-    const app = await this.device.open(id, this.tokens.get(id), () => app.close());
+    const app = await this.device.open(id, this.tokens.get(id), () => {
+      app.close();
+      this.signedOut = app;
+    });
     this.app = app;
+    await this.openSecondTab();
+  }
+
+  async openSecondTab() {
+    const [id] = this.learners;
+    this.secondTab = await this.device.openTab(id, this.tokens.get(id));
   }
 
   restart() {
@@ -105,20 +130,25 @@ class Ward {
     if (this.own('Draft').length === 0) {
       const draft = status.startDraft(randomUUID(), this.learners[0], ENCOUNTER, new Date());
       const { id, learnerId } = draft;
-      await this.confirm(this.app.store.add(draft), id, {
+      await this.confirm(this.app.add(draft), id, {
         id,
         learnerId,
         wentWell: '',
         toImprove: '',
+        domainComments: {},
       });
     }
     const [draft] = this.own('Draft');
     if (!draft) return;
-    // Two keystrokes, the second before the first is written.
-    const edits = [{ wentWell: `Well ${text}` }, { toImprove: `Improve ${text}` }];
+    // Three keystrokes, each before the last is written.
+    const edits = [
+      { wentWell: `Well ${text}` },
+      { toImprove: `Improve ${text}` },
+      { domainComments: { history: `Comment ${text}` } },
+    ];
     await Promise.all(
       edits.map((edit) =>
-        this.confirm(this.app.store.change(draft.id, status.writeFeedback(edit)), draft.id, edit),
+        this.confirm(this.app.change(draft.id, status.writeFeedback(edit)), draft.id, edit),
       ),
     );
   }
@@ -128,26 +158,52 @@ class Ward {
     if (!draft) return;
     const tick = status.writeFeedback({ observerAttested: true });
     await this.confirm(
-      this.app.store.change(draft.id, tick, status.handBack('okafor', new Date())),
+      this.app.change(draft.id, tick, status.handBack('okafor', new Date())),
       draft.id,
       {},
     );
   }
 
-  async submit(text) {
-    const [record] = this.own('FeedbackGiven', 'Rejected');
+  async submit([text, planTargetDate]) {
+    const records = this.own('FeedbackGiven', 'Rejected');
+    const record = records.find(({ id }) => status.awaitsPlan(this.app.record(id)));
     if (!record) return;
-    const plan = { actionPlan: `Plan ${text}`, planTargetDate: null };
-    const plans = [...(record.plans ?? []), plan.actionPlan];
-    await this.confirm(this.app.submit(record.id, plan), record.id, { plans });
+    const before = this.plans.get(record.id) ?? { held: [] };
+    const latest = { actionPlan: `Plan ${text}`, planTargetDate };
+    this.plans.set(record.id, { ...before, latest });
+    const write = this.app.submit(record.id, latest).catch((error) => {
+      this.plans.set(record.id, before);
+      throw error;
+    });
+    await this.confirm(write, record.id, { submitted: true });
   }
 
-  /** What a stale tab would write over each record that has been handed back. */
+  /** Asks to delete any one record. Only an unfinished one may go. */
+  async delete(index) {
+    const all = this.app.observations();
+    const summary = all[index % all.length];
+    if (!summary) return;
+    await this.app.delete(summary.id);
+    if (status.isUnfinished(summary)) this.confirmed.get(summary.id).deleted = true;
+  }
+
+  /** What a frozen tab, which remembers each record as it once was, does to those that moved on. */
   async tamper() {
     for (const { id } of this.own('FeedbackGiven', 'Queued', 'Rejected', 'Submitted')) {
       const overwrite = status.writeFeedback({ wentWell: 'Overwritten by a stale tab' });
-      await this.app.store.change(id, status.resume, overwrite).catch(() => undefined);
+      await this.secondTab.change(id, status.resume, overwrite).catch(() => undefined);
     }
+    for (const { id } of this.own('Queued', 'Submitted')) await this.secondTab.delete(id);
+  }
+
+  idsAtSchool() {
+    const query = 'SELECT id FROM observations WHERE learnerId IN (?, ?)';
+    return service.database.prepare(query).pluck().all(this.learners);
+  }
+
+  restoreBackup() {
+    const remove = service.database.prepare('DELETE FROM observations WHERE id = ?');
+    for (const id of this.idsAtSchool()) if (!this.backedUp.includes(id)) remove.run(id);
   }
 
   deliverLateReplies() {
@@ -164,7 +220,15 @@ class Ward {
       refresh: () => void this.app.refresh(),
       deliver: () => this.deliverLateReplies(),
       network: () => (this.network = argument),
-      storageFull: () => (this.device.storageIsFull = argument),
+      storageFull: () => {
+        this.device.storageIsFull = argument;
+        this.wasFull ||= argument;
+      },
+      delete: () => this.delete(argument),
+      openSecondTab: () => this.openSecondTab(),
+      wait: () => vi.runOnlyPendingTimers(),
+      backUp: () => (this.backedUp = this.idsAtSchool()),
+      restore: () => this.restoreBackup(),
       changeLearner: () => this.learners.reverse() && this.signIn(),
     };
     await steps[step]();
@@ -174,26 +238,43 @@ class Ward {
     }
   }
 
+  /** With the faults mended, the queue empties with no help from the learner. */
+  async recover() {
+    this.network = 'fine';
+    this.device.storageIsFull = false;
+    this.deliverLateReplies();
+    await this.settle();
+    await this.act(['wait']);
+    if (this.signedOut !== this.app) expect(this.own('Queued')).toEqual([]);
+  }
+
   async audit() {
     await this.restart();
     await this.settle();
     const [learner] = this.learners;
     const token = this.tokens.get(learner);
     const { body: stored } = await this.ask({ method: 'GET', url: '/me/observations', token });
-    const written = [...this.confirmed.values()].filter(({ learnerId }) => learnerId === learner);
+    const written = [...this.confirmed.values()].filter(
+      ({ id, learnerId, deleted }) => learnerId === learner && (!deleted || this.shown(id)),
+    );
 
     const ids = (records) => records.map(({ id }) => id).sort();
     expect(ids(this.app.observations())).toEqual(ids(written));
     expect(ids(stored)).toEqual(ids(this.own('Submitted')));
     expect(this.own('Queued')).toEqual([]);
+    expect(this.wrongPlans).toEqual([]);
     expect(progressOf(ENCOUNTER.rotation, this.app.observations()).completed).toBe(stored.length);
-    for (const { id, wentWell, toImprove, plans } of written) {
-      const kept = stored.find((record) => record.id === id) ?? this.app.store.get(id);
+    for (const { id, wentWell, toImprove, domainComments, submitted, deleted } of written) {
+      const kept = stored.find((record) => record.id === id) ?? this.app.record(id);
+      // Only a record that the service had, and so could list again, comes back after Delete.
+      if (deleted) expect(this.plans.get(id).held).not.toEqual([]);
+      // Text is lost only if the school lost it after a full device had dropped its copy.
+      if (kept.serverError === LOST && this.wasFull) continue;
       expect(kept).toMatchObject({ wentWell, toImprove, learnerId: learner });
+      expect(kept.domainComments).toEqual(domainComments);
       // Only the refusal that a step made up may ever show: a resend is never one.
-      expect([null, 'No']).toContain(this.app.store.get(id).serverError);
-      if (plans) expect(plans).toContain(kept.actionPlan);
-      if (plans) expect(['Submitted', 'Rejected']).toContain(kept.status);
+      expect([null, 'No']).toContain(kept.serverError);
+      if (submitted) expect(['Submitted', 'Rejected']).toContain(kept.status);
     }
     return stored.length;
   }
@@ -208,12 +289,14 @@ const steps = fc.array(
   fc.oneof(
     step(5, 'type', text),
     step(5, 'handBack'),
-    step(5, 'submit', text),
+    step(5, 'submit', fc.tuple(text, fc.constantFrom(null, '2027-03-01', '2027-04-02'))),
+    step(1, 'delete', fc.nat(5)),
     step(4, 'network', fc.constantFrom(...NETWORKS)),
     step(1, 'storageFull', fc.constantFrom(true, false, false)),
     ...['tamper', 'restart', 'refresh', 'deliver', 'changeLearner'].map((name) => step(1, name)),
+    ...['openSecondTab', 'wait', 'backUp', 'restore'].map((name) => step(1, name)),
   ),
-  { minLength: 10, maxLength: 40, size: 'max' },
+  { minLength: 15, maxLength: 50, size: 'max' },
 );
 
 test('whatever happens, nothing confirmed is lost, doubled, changed or miscounted', async () => {
@@ -224,10 +307,7 @@ test('whatever happens, nothing confirmed is lost, doubled, changed or miscounte
     await ward.begin();
     for (const next of sequence) await ward.act(next);
 
-    ward.network = 'fine';
-    ward.device.storageIsFull = false;
-    ward.deliverLateReplies();
-    await ward.settle();
+    await ward.recover();
     submitted += await ward.audit();
     ward.learners.reverse();
     submitted += await ward.audit();

@@ -1,66 +1,116 @@
-import { computed, signal } from '@angular/core';
+import { computed } from '@angular/core';
 import { Observable, Subscription } from 'rxjs';
 import * as v from 'valibot';
-import { Plan, Summary } from '../../rules/observation';
+import type { DeviceRecord, Narrative, Plan } from '../../rules/observation';
 import { combine } from '../../rules/progress';
-import type { User } from '../../rules/roster';
-import { queue, writePlan } from '../../rules/status';
+import { User } from '../../rules/roster';
+import { Change, isPlanOpen, queue, respellObserver, writePlan } from '../../rules/status';
 import type { LearnerStorage } from '../device/learner-storage';
 import { Cached } from '../school/cached';
 import { RotationOffer, SchoolApi } from '../school/school-api';
 import { Outbox } from './outbox';
 import { RecordStore } from './record-store';
-import { SubmittedText } from './submitted-text';
+import { Retry } from './retry';
+import { SubmittedRecords } from './submitted-records';
 
-const Summaries = v.array(Summary);
-
-/** All that belongs to one sign-in. A late reply lands here, never with the next learner. */
+/**
+ * All that belongs to one sign-in, and all that screens may ask of it. A late reply lands here,
+ * never with the next learner.
+ */
 export class Workspace {
-  readonly store: RecordStore;
-  readonly outbox: Outbox;
-  readonly submittedText: SubmittedText;
-  readonly rotations: Cached<RotationOffer[]>;
-  readonly history: Cached<Summary[]>;
-  readonly observations = computed(() => combine(this.store.records(), this.history.value() ?? []));
-  readonly refreshing = computed(() => this.runningRefresh() !== null);
-
-  private readonly runningRefresh = signal<Promise<void> | null>(null);
+  private readonly store: RecordStore;
+  private readonly submitted: SubmittedRecords;
+  private readonly outbox: Outbox;
+  private readonly profile: Cached<User>;
+  private readonly offers: Cached<RotationOffer[]>;
+  private readonly reload = new Retry((signal) => this.reloadAll(signal));
   private readonly subscriptions = new Subscription();
 
+  readonly user = computed(() => this.profile.value() ?? this.userAtSignIn);
+  readonly rotations = computed(() => this.offers.value());
+  readonly observations = computed(() =>
+    combine(this.store.records(), this.submitted.listed() ?? []),
+  );
+  readonly unsent = computed(() =>
+    this.observations().flatMap(({ id, status }) =>
+      status === 'Submitted' ? [] : (this.record(id) ?? []),
+    ),
+  );
+  readonly historyIsLoaded = computed(() => this.submitted.listed() !== null);
+  readonly lockedId = computed(() => this.store.lockedId());
+  readonly openPlanId = computed(() => this.store.records().find(isPlanOpen)?.id);
+  readonly damagedCount = computed(() => this.store.damagedCount());
+  readonly refreshing = computed(() => this.reload.running() !== null);
+  readonly trouble = computed(() => this.outbox.trouble() ?? this.reload.trouble());
+
   constructor(
-    readonly user: User,
-    readonly api: SchoolApi,
+    private readonly userAtSignIn: User,
+    private readonly api: SchoolApi,
     private readonly storage: LearnerStorage,
   ) {
     this.store = new RecordStore(storage);
-    this.submittedText = new SubmittedText(storage);
-    this.outbox = new Outbox(this.store, api, this.submittedText);
-    this.rotations = new Cached(storage, 'rotations', v.array(RotationOffer));
-    this.history = new Cached(storage, 'history', Summaries);
+    this.submitted = new SubmittedRecords(storage, this.store, api);
+    this.outbox = new Outbox(this.store, api, this.submitted, () => {
+      // The service answers again, so the notice need not wait for its timer.
+      if (this.reload.trouble() && !this.refreshing()) void this.reload.start();
+    });
+    this.profile = new Cached(storage, 'user', User);
+    this.offers = new Cached(storage, 'rotations', v.array(RotationOffer));
   }
 
   /** Reads what the device holds, and asks nothing of the service. */
   async open(): Promise<void> {
     this.subscriptions.add(this.store.changedElsewhere.subscribe());
-    await Promise.all([this.store.load(), this.rotations.load(), this.history.load()]);
+    const parts = [this.store, this.submitted, this.profile, this.offers];
+    await Promise.all(parts.map((part) => part.load()));
+  }
+
+  close(): void {
+    this.subscriptions.unsubscribe();
+    this.outbox.stop();
+    this.reload.stop();
+  }
+
+  async erase(): Promise<void> {
+    this.close();
+    this.api.logOut();
+    await this.storage.erase();
   }
 
   refreshOn(events: Observable<unknown>): void {
     this.subscriptions.add(events.subscribe(() => void this.refresh()));
   }
 
-  close(): void {
-    this.subscriptions.unsubscribe();
-    this.outbox.stop();
+  /** Sends the queue and reloads the caches. It asks afresh, since an earlier try may hang. */
+  async refresh(): Promise<void> {
+    if (!this.subscriptions.closed) await Promise.all([this.outbox.flush(), this.reload.start()]);
   }
 
-  /** Sends the queue and reloads the caches. Callers share one running reload. */
-  refresh(): Promise<void> {
-    void this.outbox.flush();
-    const running =
-      this.runningRefresh() ?? this.reload().finally(() => this.runningRefresh.set(null));
-    this.runningRefresh.set(running);
-    return running;
+  record(id: string): DeviceRecord | undefined {
+    return this.store.get(id);
+  }
+
+  /** Null if it is not on the device. A reactive caller is run again when it changes. */
+  async textOf(id: string): Promise<Narrative | null> {
+    const record = this.store.get(id);
+    return record && record.status !== 'Submitted' ? record : this.submitted.copyOf(id);
+  }
+
+  /** Emits the id of each record that another tab writes. */
+  changedElsewhere(): Observable<string> {
+    return this.store.changedElsewhere;
+  }
+
+  add(draft: DeviceRecord): Promise<void> {
+    return this.store.add(draft);
+  }
+
+  change(id: string, ...changes: Change[]): Promise<void> {
+    return this.store.change(id, ...changes);
+  }
+
+  delete(id: string): Promise<void> {
+    return this.store.delete(id);
   }
 
   /** Resolves once the record is stored as Queued. Sending goes on behind. */
@@ -69,25 +119,23 @@ export class Workspace {
     void this.outbox.flush();
   }
 
-  async erase(): Promise<void> {
-    this.close();
-    void this.api.logOut();
-    await this.storage.erase();
+  /** Each part is kept if it arrives whole, and the refresh fails if any does not. */
+  private async reloadAll(signal: AbortSignal): Promise<void> {
+    const parts = [
+      this.api.user(signal).then((user) => this.profile.replace(user)),
+      this.api.rotations(signal).then((offers) => this.keepOffers(offers)),
+      this.submitted.reconcile(signal).finally(() => this.outbox.sendUntried()),
+    ];
+    await Promise.allSettled(parts);
+    await Promise.all(parts);
   }
 
-  private async reload(): Promise<void> {
-    await Promise.all([this.reloadRotations(), this.reloadHistory()]);
-  }
-
-  private async reloadRotations(): Promise<void> {
-    const rotations = await this.api.rotations();
-    if (rotations && !this.subscriptions.closed) await this.rotations.replace(rotations);
-  }
-
-  private async reloadHistory(): Promise<void> {
-    const history = await this.api.history();
-    if (!history || this.subscriptions.closed) return;
-    await this.history.replace(v.parse(Summaries, history));
-    await this.submittedText.keepNewest(history);
+  private async keepOffers(offers: RotationOffer[]): Promise<void> {
+    await this.offers.replace(offers);
+    const observers = offers.flatMap((offer) => offer.observers);
+    for (const { id, status, observerId } of this.store.records()) {
+      const observer = status === 'Draft' && observers.find((one) => one.id === observerId);
+      if (observer) await this.store.change(id, respellObserver(observer));
+    }
   }
 }

@@ -1,5 +1,5 @@
-import { effect, inject, Injectable, signal } from '@angular/core';
-import { asyncScheduler, merge, of, subscribeOn } from 'rxjs';
+import { computed, effect, inject, Injectable, signal } from '@angular/core';
+import { fromEvent, merge, of, take } from 'rxjs';
 import { LearnerStorage } from '../device/learner-storage';
 import { networkChanges } from '../device/network';
 import { askToKeepStorage, DEVICE_STORAGE } from '../device/preferences';
@@ -8,22 +8,23 @@ import { injectSchoolApi } from '../school/inject-school-api';
 import { Account, Session } from '../school/session';
 import { Workspace } from './workspace';
 
-const FIRST_SCREEN_MS = 500;
-
 /** Keeps one workspace open for whoever is signed in. */
 @Injectable({ providedIn: 'root' })
 export class Workspaces {
   private readonly apiFor = injectSchoolApi();
   private readonly storage = inject(DEVICE_STORAGE);
   private readonly session = inject(Session);
-  private readonly latest = signal<Workspace | null>(null);
+  private readonly latest = signal<{ account: Account; workspace: Workspace } | null>(null);
   private opening: { account: Account; done: Promise<void> } | null = null;
 
-  readonly current = this.latest.asReadonly();
+  readonly current = computed(() => {
+    const latest = this.latest();
+    return latest?.account === this.session.account() ? latest.workspace : null;
+  });
 
   constructor() {
     effect(() => {
-      if (!this.session.account()) this.latest()?.close();
+      if (!this.current()) this.latest()?.workspace.close();
     });
   }
 
@@ -35,18 +36,17 @@ export class Workspaces {
     await this.opening?.done;
   }
 
-  private async openFor({ token, user }: Account): Promise<void> {
-    const api = this.apiFor(token);
-    const workspace = new Workspace(user, api, new LearnerStorage(this.storage, user.id));
+  private async openFor(account: Account): Promise<void> {
+    const { token, user } = account;
+    const storage = new LearnerStorage(this.storage, user.id);
+    const workspace = new Workspace(user, this.apiFor(token), storage);
     await workspace.open();
-    this.latest.set(workspace);
+    this.latest.set({ account, workspace });
 
-    const wakeUps = merge(of('launch'), networkChanges(), resumes());
     // With a cache to show, the first screen is drawn before any work on the network begins.
-    const isCached = workspace.rotations.value() && workspace.history.value();
-    workspace.refreshOn(
-      isCached ? wakeUps.pipe(subscribeOn(asyncScheduler, FIRST_SCREEN_MS)) : wakeUps,
-    );
+    const isCached = workspace.rotations() && workspace.historyIsLoaded();
+    const firstScreen = fromEvent(document, 'ionViewDidEnter', { capture: true }).pipe(take(1));
+    workspace.refreshOn(merge(isCached ? firstScreen : of('now'), networkChanges(), resumes()));
     askToKeepStorage();
   }
 }

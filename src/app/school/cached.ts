@@ -19,9 +19,9 @@ export class Cached<T> {
     this.latest.set(await this.storage.read(this.key, this.shape).catch(() => null));
   }
 
-  async replace(value: T): Promise<void> {
+  /** Resolves to whether it was stored. If not, the older copy stays and this one serves for now. */
+  replace(value: T): Promise<boolean> {
     this.latest.set(value);
-    // On a full device the older copy stays, and this one serves until the app closes.
-    await this.storage.inTurn(() => this.storage.write(this.key, value)).catch(() => undefined);
+    return this.storage.writeIfPossible(this.key, value);
   }
 }

@@ -1,14 +1,9 @@
 import { HttpClient, HttpContext, HttpContextToken, HttpErrorResponse } from '@angular/common/http';
-import { firstValueFrom, timeout } from 'rxjs';
+import { firstValueFrom, fromEvent, NEVER, takeUntil, timeout } from 'rxjs';
 import * as v from 'valibot';
 
 /** Each request names its own token, so one learner's queue can never go out under the next's. */
 export const BEARER = new HttpContextToken<string | null>(() => null);
-
-export type Reply<T> =
-  | { readonly kind: 'ok'; readonly value: T }
-  | { readonly kind: 'refused'; readonly status: number; readonly reason: string }
-  | { readonly kind: 'unreachable'; readonly retryAfterMs: number };
 
 export interface Call<T> {
   readonly url: string;
@@ -16,27 +11,56 @@ export interface Call<T> {
   readonly token?: string;
   /** With a body the call is a POST. */
   readonly body?: object;
+  /** The ETag of a reply that the device still holds. If it is current, the call fails with 304. */
+  readonly tag?: string | null;
+  readonly signal?: AbortSignal;
+}
+
+export interface Reply<T> {
+  readonly value: T;
+  readonly tag: string | null;
+}
+
+export class RequestFailure extends Error {
+  constructor(
+    /** Zero if nothing answered, or something that is not the service. */
+    readonly status = 0,
+    message = 'No answer',
+    readonly retryAfterMs = 0,
+  ) {
+    super(message);
+  }
 }
 
 const TIMEOUT_MS = 15_000;
-const REFUSAL_STATUSES = [400, 401, 404, 422];
+/** A proxy in front of the service may give these in its own words. 511 is a Wi-Fi login page. */
+const PROXY_STATUSES = [304, 429, 500, 502, 503, 504];
 const Refusal = v.object({ error: v.string() });
 
-/** Anything but the service's own JSON, such as a Wi-Fi login page, counts as no answer. */
+/** Resolves only with the service's own JSON, and else rejects with a `RequestFailure`. */
 export async function request<T>(http: HttpClient, call: Call<T>): Promise<Reply<T>> {
-  const context = new HttpContext().set(BEARER, call.token ?? null);
-  const reply = http.request(call.body ? 'POST' : 'GET', call.url, { body: call.body, context });
+  const { url, shape, token = null, body, tag, signal } = call;
+  const replies = http.request(body ? 'POST' : 'GET', url, {
+    body,
+    context: new HttpContext().set(BEARER, token),
+    headers: tag ? { 'If-None-Match': tag } : {},
+    observe: 'response',
+  });
   try {
-    const body: unknown = await firstValueFrom(reply.pipe(timeout(TIMEOUT_MS)));
-    return { kind: 'ok', value: v.parse(call.shape, body) };
+    signal?.throwIfAborted();
+    const aborted = signal ? fromEvent(signal, 'abort') : NEVER;
+    const reply = await firstValueFrom(replies.pipe(timeout(TIMEOUT_MS), takeUntil(aborted)));
+    return { value: v.parse(shape, reply.body), tag: reply.headers.get('ETag') };
   } catch (error) {
-    if (!(error instanceof HttpErrorResponse)) return { kind: 'unreachable', retryAfterMs: 0 };
-    const body: unknown = error.error;
-    if (REFUSAL_STATUSES.includes(error.status) && v.is(Refusal, body)) {
-      return { kind: 'refused', status: error.status, reason: body.error };
-    }
-    return { kind: 'unreachable', retryAfterMs: retryAfterMs(error) };
+    if (!(error instanceof HttpErrorResponse)) throw new RequestFailure();
+    const reason = v.is(Refusal, error.error) ? error.error.error : undefined;
+    const status = reason !== undefined || PROXY_STATUSES.includes(error.status) ? error.status : 0;
+    throw new RequestFailure(status, reason, retryAfterMs(error));
   }
+}
+
+export function failedWith(status: number, error: unknown): error is RequestFailure {
+  return error instanceof RequestFailure && error.status === status;
 }
 
 function retryAfterMs({ headers }: HttpErrorResponse): number {

@@ -1,9 +1,8 @@
 import type { HttpClient } from '@angular/common/http';
-import { signal } from '@angular/core';
 import * as v from 'valibot';
 import { Observation } from '../../rules/observation';
-import { EncounterType, Observer, Rotation } from '../../rules/roster';
-import { Reply, request } from './requests';
+import { EncounterType, Observer, Rotation, User } from '../../rules/roster';
+import { Call, failedWith, Reply, request } from './requests';
 
 /** A rotation with the choices that it offers. An inactive one offers none. */
 export const RotationOffer = v.object({
@@ -13,13 +12,8 @@ export const RotationOffer = v.object({
 });
 export type RotationOffer = v.InferOutput<typeof RotationOffer>;
 
-/** The service, as one signed-in learner calls it. Reads give null unless they arrive whole. */
+/** The service, as one signed-in learner calls it. A call rejects unless its answer is whole. */
 export class SchoolApi {
-  private readonly unanswered = signal(false);
-
-  /** The latest call got no answer from the service. */
-  readonly offline = this.unanswered.asReadonly();
-
   constructor(
     private readonly http: HttpClient,
     private readonly serviceUrl: string,
@@ -27,60 +21,58 @@ export class SchoolApi {
     private readonly onUnauthorized: () => void,
   ) {}
 
-  async rotations(): Promise<RotationOffer[] | null> {
-    const rotations = await this.list('/me/rotations', Rotation);
-    if (!rotations) return null;
-    const offers = await Promise.all(rotations.map((rotation) => this.withChoices(rotation)));
-    return offers.every((offer) => offer !== null) ? offers : null;
+  async user(signal: AbortSignal): Promise<User> {
+    return (await this.call({ url: '/me', shape: User, signal })).value;
   }
 
-  history(): Promise<Observation[] | null> {
-    return this.list('/me/observations', Observation);
+  async rotations(signal: AbortSignal): Promise<RotationOffer[]> {
+    const list = async <T>(url: string, item: v.GenericSchema<unknown, T>): Promise<T[]> =>
+      (await this.call({ url, shape: v.array(item), signal })).value;
+    const withChoices = async (rotation: Rotation): Promise<RotationOffer> => {
+      const path = `/rotations/${encodeURIComponent(rotation.id)}`;
+      const [encounterTypes, observers] = await Promise.all([
+        rotation.active ? list(`${path}/encounter-types`, EncounterType) : [],
+        rotation.active ? list(`${path}/observers`, Observer) : [],
+      ]);
+      return { ...rotation, encounterTypes, observers };
+    };
+    return Promise.all((await list('/me/rotations', Rotation)).map(withChoices));
   }
 
-  submit(record: Observation): Promise<Reply<Observation>> {
-    const echo = v.object({
+  /** Null if it is still the history that came with `tag`. */
+  async history(tag: string | null, signal: AbortSignal): Promise<Reply<Observation[]> | null> {
+    try {
+      return await this.call({ url: '/me/observations', shape: v.array(Observation), tag, signal });
+    } catch (error) {
+      if (tag && failedWith(304, error)) return null;
+      throw error;
+    }
+  }
+
+  async submit(record: Observation): Promise<Observation> {
+    const shape = v.object({
       ...Observation.entries,
       id: v.literal(record.id),
       status: v.literal('Submitted'),
     });
     // Parsing drops the fields that only the device uses.
-    return this.call('/observations', echo, v.parse(Observation, record));
+    const body = v.parse(Observation, record);
+    return (await this.call({ url: '/observations', shape, body })).value;
   }
 
-  async logOut(): Promise<void> {
-    await request(this.http, {
-      url: `${this.serviceUrl}/auth/logout`,
-      token: this.token,
-      shape: v.unknown(),
-      body: {},
-    });
+  /** Offline, the token is left to expire. */
+  logOut(): void {
+    const call = { url: `${this.serviceUrl}/auth/logout`, shape: v.unknown(), body: {} };
+    request(this.http, { ...call, token: this.token }).catch(() => undefined);
   }
 
-  private async withChoices(rotation: Rotation): Promise<RotationOffer | null> {
-    if (!rotation.active) return { ...rotation, encounterTypes: [], observers: [] };
-    const path = `/rotations/${encodeURIComponent(rotation.id)}`;
-    const [encounterTypes, observers] = await Promise.all([
-      this.list(`${path}/encounter-types`, EncounterType),
-      this.list(`${path}/observers`, Observer),
-    ]);
-    return encounterTypes && observers && { ...rotation, encounterTypes, observers };
-  }
-
-  private async list<T>(path: string, item: v.GenericSchema<unknown, T>): Promise<T[] | null> {
-    const reply = await this.call(path, v.array(item));
-    return reply.kind === 'ok' ? reply.value : null;
-  }
-
-  private async call<T>(
-    path: string,
-    shape: v.GenericSchema<unknown, T>,
-    body?: object,
-  ): Promise<Reply<T>> {
-    const url = this.serviceUrl + path;
-    const reply = await request(this.http, { url, shape, body, token: this.token });
-    this.unanswered.set(reply.kind === 'unreachable');
-    if (reply.kind === 'refused' && reply.status === 401) this.onUnauthorized();
-    return reply;
+  private async call<T>(call: Call<T>): Promise<Reply<T>> {
+    try {
+      const url = this.serviceUrl + call.url;
+      return await request(this.http, { ...call, url, token: this.token });
+    } catch (error) {
+      if (failedWith(401, error)) this.onUnauthorized();
+      throw error;
+    }
   }
 }

@@ -1,7 +1,7 @@
 import { inject, Injectable, signal } from '@angular/core';
 import { JwtHelperService } from '@auth0/angular-jwt';
 import * as v from 'valibot';
-import type { User } from '../../rules/roster';
+import { User } from '../../rules/roster';
 import { DEVICE_STORAGE } from '../device/preferences';
 
 export interface Account {
@@ -10,11 +10,7 @@ export interface Account {
 }
 
 const KEY = 'session';
-const Claims = v.object({
-  sub: v.string(),
-  displayName: v.string(),
-  programmeYear: v.nullable(v.number()),
-});
+const Claims = v.object({ ...v.omit(User, ['id']).entries, sub: v.string() });
 
 @Injectable({ providedIn: 'root' })
 export class Session {
@@ -26,6 +22,8 @@ export class Session {
   readonly account = this.current.asReadonly();
   /** The service answered 401. The account stays until the screen on show can be left. */
   readonly refused = this.refusal.asReadonly();
+  /** The learner is deciding whether to sign out, which a 401 must not cut short. */
+  readonly signingOut = signal(false);
 
   constructor() {
     // Another tab signed out or in, so this one's learner may no longer be the one at the device.
@@ -53,6 +51,11 @@ export class Session {
   async end(): Promise<void> {
     await this.storage.remove(KEY);
     this.current.set(null);
+  }
+
+  async signOut(): Promise<void> {
+    await this.end();
+    this.refusal.set(false);
   }
 
   /** A late 401 for an earlier token says nothing about the present one. */

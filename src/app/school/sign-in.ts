@@ -7,12 +7,12 @@ import { systemBrowser } from '../device/system-browser';
 import { request } from './requests';
 import { Session } from './session';
 
-export type SignInOutcome = 'pending' | 'signedIn' | 'failed' | 'offline';
+export type SignInOutcome = 'pending' | 'signedIn' | 'failed';
 
 const KEY = 'sign-in';
 const Attempt = v.object({ state: v.string(), verifier: v.string() });
 
-/** The app's leg of the sign-in, guarded by PKCE and `state`. */
+/** The app's leg of the sign-in, guarded by PKCE and `state`. A step may also reject. */
 @Injectable({ providedIn: 'root' })
 export class SignIn {
   private readonly http = inject(HttpClient);
@@ -22,9 +22,10 @@ export class SignIn {
   async start(): Promise<SignInOutcome> {
     // Asked first, because the browser would otherwise leave the learner on its own error page.
     const shape = v.object({ ready: v.literal(true) });
-    const ping = await request(this.http, { url: `${SERVICE_URL}/auth/ping`, shape });
-    if (ping.kind !== 'ok') return 'offline';
+    await request(this.http, { url: `${SERVICE_URL}/auth/ping`, shape });
 
+    // Another tab may have signed someone in, and this user must not return to their Home.
+    await this.session.end();
     // Stored, since the app may be gone by the time the browser returns.
     const attempt = { state: randomSecret(), verifier: randomSecret() };
     await this.storage.write(KEY, attempt);
@@ -53,7 +54,6 @@ export class SignIn {
       body: { code, code_verifier: attempt.verifier },
       shape: v.object({ token: v.string() }),
     });
-    if (reply.kind !== 'ok') return reply.kind === 'refused' ? 'failed' : 'offline';
     await this.session.begin(reply.value.token);
     return 'signedIn';
   }

@@ -1,60 +1,61 @@
-import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { Component, computed, inject } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
 import { IonButton } from '@ionic/angular/ion-button';
-import { IonContent } from '@ionic/angular/ion-content';
-import { IonFooter } from '@ionic/angular/ion-footer';
-import { IonRefresher } from '@ionic/angular/ion-refresher';
-import { IonRefresherContent } from '@ionic/angular/ion-refresher-content';
 import { NavController } from '@ionic/angular/nav-controller';
-import { progressOf } from '../../../rules/progress';
+import { interval, map, merge } from 'rxjs';
+import { dayFromNow } from '../../../rules/days';
+import { phaseOf } from '../../../rules/progress';
+import { resumes } from '../../device/shell';
 import { injectWorkspace } from '../../records/workspaces';
-import { DeviceNotices } from '../shared/device-notices';
-import { counted } from '../shared/labels';
-import { PageHeader } from '../shared/page-header';
-import { PullToRefresh, RefreshButton } from '../shared/refresh';
-import { RotationRow } from './rotation-row';
+import { whyNotLoaded } from '../../school/trouble';
+import { Page } from '../parts/page/page';
+import { RotationCard } from './rotation-card';
 import { SignOutButton } from './sign-out-button';
+import { UnfinishedWork } from './unfinished-work';
+
+const SECTIONS = [
+  { phase: 'current', title: 'Now' },
+  { phase: 'upcoming', title: 'Coming up' },
+  { phase: 'ended', title: 'Earlier' },
+] as const;
 
 @Component({
   selector: 'app-home',
-  imports: [
-    DeviceNotices,
-    IonButton,
-    IonContent,
-    IonFooter,
-    IonRefresher,
-    IonRefresherContent,
-    PageHeader,
-    PullToRefresh,
-    RefreshButton,
-    RotationRow,
-    SignOutButton,
-  ],
+  imports: [IonButton, Page, RotationCard, SignOutButton, UnfinishedWork],
   templateUrl: './home-screen.html',
   styles: `
-    .account {
-      flex-wrap: wrap;
-      gap: 0 12px;
-      padding-inline-end: 8px;
+    .rotations {
+      margin: 0 0 24px;
+      padding: 0;
+      list-style: none;
     }
-    .account .row-text {
-      flex-basis: 9rem;
+    .last {
+      display: grid;
+      gap: 8px;
+      text-align: center;
     }
   `,
-  changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class HomeScreen {
+  /** The app can stay open, or asleep, across midnight. */
+  private readonly today = toSignal(
+    merge(interval(60_000), resumes()).pipe(map(() => dayFromNow(0))),
+    { initialValue: dayFromNow(0) },
+  );
+
   protected readonly workspace = injectWorkspace();
   protected readonly navigation = inject(NavController);
-  protected readonly counted = counted;
+  protected readonly whyNotLoaded = whyNotLoaded;
 
-  protected readonly rows = computed(() =>
-    this.workspace.rotations.value()?.map((rotation) => ({
-      rotation,
-      progress: progressOf(rotation, this.workspace.observations()),
-    })),
-  );
-  /** A refusal can arrive long after Submit, and would otherwise pass unseen. */
-  protected readonly rejectedCount = computed(
-    () => this.workspace.observations().filter(({ status }) => status === 'Rejected').length,
+  protected readonly sections = computed(() =>
+    SECTIONS.map(({ phase, title }) => {
+      const own = (this.workspace.rotations() ?? []).filter(
+        (one) => phaseOf(one, this.today()) === phase,
+      );
+      // The service puts active and core rotations first. The others lead with the nearest.
+      if (phase === 'upcoming') own.sort((a, b) => a.startDate.localeCompare(b.startDate));
+      if (phase === 'ended') own.sort((a, b) => b.endDate.localeCompare(a.endDate));
+      return { phase, title, rotations: own };
+    }).filter(({ rotations }) => rotations.length > 0),
   );
 }

@@ -1,10 +1,12 @@
-import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
+import { Component, inject, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { firstValueFrom, timer } from 'rxjs';
 import { injectWorkspace } from '../../records/workspaces';
 import { Session } from '../../school/session';
-import { Confirmation } from '../shared/confirmation';
-import { signOutWarning } from './sign-out-warning';
+import { counted } from '../parts/observation/labels';
+import { Confirmation } from '../parts/page/confirmation';
+import { Router } from '@angular/router';
+import { tally } from './tally';
 
 /** Long enough for a working network, and far short of the request timeout. */
 const SEND_FIRST_MS = 2000;
@@ -13,38 +15,53 @@ const SEND_FIRST_MS = 2000;
   selector: 'app-sign-out-button',
   imports: [IonButton],
   template: `
-    <ion-button fill="clear" (click)="signOut()">
-      {{ sending() ? 'Sending…' : 'Sign out' }}
-    </ion-button>
+    <ion-button fill="clear" (click)="signOut()">{{
+      sending() ? 'Sending…' : 'Sign out'
+    }}</ion-button>
   `,
-  changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class SignOutButton {
   private readonly workspace = injectWorkspace();
   private readonly session = inject(Session);
   private readonly confirmation = inject(Confirmation);
+  private readonly router = inject(Router);
 
   protected readonly sending = signal(false);
 
   protected async signOut(): Promise<void> {
-    if (this.sending()) return;
-    this.sending.set(true);
-    await Promise.race([this.workspace.outbox.flush(), firstValueFrom(timer(SEND_FIRST_MS))]);
-    this.sending.set(false);
-    if (this.session.refused()) return;
+    if (this.session.signingOut()) return;
+    this.session.signingOut.set(true);
+    try {
+      if (!(await this.sendAndAsk())) return;
+      await this.workspace.erase();
+      await this.session.signOut();
+    } finally {
+      this.session.signingOut.set(false);
+    }
+  }
 
-    const confirmed = await this.confirmation.ask({
-      header: 'Sign out?',
-      message: this.warning(),
-      decline: 'Stay signed in',
-      accept: 'Sign out',
-    });
-    if (!confirmed) return;
-    await this.workspace.erase();
-    await this.session.end();
+  private async sendAndAsk(): Promise<boolean> {
+    const address = this.router.url;
+    this.sending.set(true);
+    await Promise.race([this.workspace.refresh(), firstValueFrom(timer(SEND_FIRST_MS))]);
+    this.sending.set(false);
+    const answers = { decline: 'Stay signed in', accept: 'Sign out' };
+    // The learner may have moved on while it was sending.
+    return (
+      this.router.url === address &&
+      this.confirmation.ask(() => ({ header: 'Sign out?', message: this.warning(), ...answers }))
+    );
   }
 
   private warning(): string {
-    return signOutWarning(this.workspace.observations(), this.workspace.store.damagedCount());
+    const unsent = this.workspace.unsent();
+    const damagedCount = this.workspace.damagedCount();
+    if (unsent.length + damagedCount > 0) {
+      const total = counted(unsent.length + damagedCount, 'unsent observation');
+      return `${total} will be deleted for good: ${tally(unsent, damagedCount)}.`;
+    }
+    return this.workspace.refreshing() || this.workspace.trouble()
+      ? "Nothing is waiting to send, but the school's records could not be checked just now."
+      : 'All your observations are with the school. Nothing will be lost.';
   }
 }

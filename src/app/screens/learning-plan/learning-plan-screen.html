@@ -1,10 +1,6 @@
 @let current = record();
 @let editing = current && awaitsPlan(current);
-<app-page-header heading="Learning plan" [hasBack]="editing !== false" (back)="goBack()">
-  <app-save-failure below [autosave]="autosave" />
-</app-page-header>
-
-<ion-content>
+<app-page heading="Learning plan" [hasBack]="editing !== false">
   @if (!current) {
     <p class="centred">This observation has been deleted</p>
   } @else if (editing) {
@@ -25,13 +21,9 @@
       [day]="form.controls.planTargetDate.value"
       (dayChange)="form.controls.planTargetDate.setValue($event)"
     />
-    <div class="actions">
-      <ion-button expand="block" (click)="submit()">Submit</ion-button>
-      <p class="secondary saved">
-        {{ autosave.state() === 'saved' ? 'Saved on this device' : '' }}
-      </p>
-    </div>
+    <ion-button expand="block" (click)="submit()">Submit</ion-button>
+    <p class="secondary saved">{{ autosave.status() }}</p>
   } @else {
-    <app-submit-confirmation [record]="current" (done)="goHome()" />
+    <app-submit-confirmation [record]="current" />
   }
-</ion-content>
+</app-page>

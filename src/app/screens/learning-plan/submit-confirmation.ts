@@ -1,12 +1,14 @@
-import { ChangeDetectionStrategy, Component, computed, input, output } from '@angular/core';
+import { Component, computed, inject, input } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonIcon } from '@ionic/angular/ion-icon';
+import { NavController } from '@ionic/angular/nav-controller';
 import { checkmarkCircle, cloudUploadOutline } from 'ionicons/icons';
 import { timer } from 'rxjs';
 import type { Summary } from '../../../rules/observation';
 import { injectWorkspace } from '../../records/workspaces';
-import { TakesFocus } from '../shared/takes-focus';
+import { TROUBLES } from '../../school/trouble';
+import { TakesFocus } from '../parts/page/takes-focus';
 
 /** On a working network the answer comes within this, and "when online" would only flash by. */
 const USUAL_SEND_MS = 800;
@@ -22,26 +24,32 @@ const USUAL_SEND_MS = 800;
         @if (sent()) {
           It now counts toward {{ record().rotationName }}.
         } @else {
-          It is safe on this device, and counts toward {{ record().rotationName }} once it is sent.
+          {{ cause() }} Until it is sent, it is only on this device and does not count toward
+          {{ record().rotationName }}.
         }
       </p>
     </div>
-    <ion-button expand="block" (click)="done.emit()">Done</ion-button>
+    <ion-button expand="block" (click)="navigation.navigateRoot('/home', { replaceUrl: true })"
+      >Done</ion-button
+    >
   `,
-  changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class SubmitConfirmation {
-  readonly record = input.required<Summary>();
-  readonly done = output();
-
-  private readonly offline = injectWorkspace().api.offline;
+  private readonly trouble = injectWorkspace().trouble;
   private readonly overdue = toSignal(timer(USUAL_SEND_MS));
 
+  readonly record = input.required<Summary>();
+
+  protected readonly navigation = inject(NavController);
   protected readonly icons = { sent: checkmarkCircle, waiting: cloudUploadOutline };
   protected readonly sent = computed(() => this.record().status === 'Submitted');
+  protected readonly cause = computed(() => {
+    const trouble = this.trouble();
+    return trouble ? `${TROUBLES[trouble]}.` : '';
+  });
   protected readonly heading = computed(() => {
     if (this.sent()) return 'Observation submitted';
-    const delayed = this.offline() || this.overdue() !== undefined;
+    const delayed = this.trouble() || this.overdue() !== undefined;
     return delayed ? 'Saved, will send when online' : 'Saved, sending…';
   });
 }

@@ -14,17 +14,18 @@
       </span>
     </span>
   </button>
-  @defer (when unfolded(); prefetch on idle) {
-    @if (unfolded()) {
-      <ion-datetime
-        presentation="date"
-        size="cover"
-        [min]="earliest"
-        [max]="latest"
-        [value]="chosen"
-        (ionChange)="pick($event.detail.value)"
-      />
-    }
+  @if (unfolded()) {
+    <!-- With "multiple", the month wheel only turns the page. Otherwise it picks a day too. -->
+    <ion-datetime
+      presentation="date"
+      size="cover"
+      locale="en-GB-u-ca-gregory"
+      [multiple]="true"
+      [min]="earliest"
+      [max]="latest"
+      [value]="selection()"
+      (ionChange)="pick($event.detail.value)"
+    />
   }
   @if (chosen) {
     <ion-button fill="clear" expand="full" (click)="clear()">Clear date</ion-button>

@@ -1,11 +1,4 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  ElementRef,
-  model,
-  signal,
-  viewChild,
-} from '@angular/core';
+import { Component, computed, ElementRef, model, signal, viewChild } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonDatetime } from '@ionic/angular/ion-datetime';
 import { dayFromNow, formatDay, isDay } from '../../../rules/days';
@@ -40,7 +33,6 @@ const YEARS_AHEAD = 2;
       font-size: min(1rem, 20px);
     }
   `,
-  changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class TargetDate {
   readonly day = model.required<string | null>();
@@ -51,11 +43,12 @@ export class TargetDate {
   protected readonly earliest = dayFromNow(0);
   protected readonly latest = dayFromNow(YEARS_AHEAD);
   protected readonly formatDay = formatDay;
+  protected readonly selection = computed(() => [this.day() ?? []].flat());
 
-  protected pick(value: unknown): void {
-    // The picker adds a time to the day, and a time would shift it between zones.
-    const day = String(value).slice(0, 10);
-    this.day.set(isDay(day) ? day : null);
+  /** The picker adds the tapped day to its selection, or takes it out if it was there. */
+  protected pick(selection?: string | string[] | null): void {
+    const days = [selection ?? []].flat();
+    this.day.set(days.find((day) => day !== this.day() && isDay(day)) ?? null);
   }
 
   protected clear(): void {

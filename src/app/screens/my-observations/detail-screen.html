@@ -1,21 +1,24 @@
-<app-page-header heading="Observation" (back)="goBack()">
-  <app-save-failure below [autosave]="autosave" />
-</app-page-header>
-
-@let one = summary();
-<ion-content>
-  @if (one) {
+<app-page #page heading="Observation">
+  @if (summary(); as one) {
     <!-- Focusable, so that a keyboard can scroll a page that has no controls. -->
     <article tabindex="0" aria-label="Observation">
-      <header>
-        <app-status-tag [status]="one.status" />
-        <h2>{{ one.encounterTypeName }}</h2>
-        <p class="secondary">{{ one.rotationName }} · {{ formatDay(lastMoved(one)) }}</p>
-        <p>Observer: {{ one.observerName }}</p>
-      </header>
+      <div class="spread">
+        <span class="secondary">{{ one.rotationName }}</span>
+        <span class="tag" [class]="looks[one.status].tone">{{ looks[one.status].label }}</span>
+      </div>
+      <h2>{{ one.encounterTypeName }}</h2>
+      <div class="facts">
+        <p>
+          Observer: <bdi>{{ one.observerName }}</bdi>
+        </p>
+        <p class="secondary">Observed {{ formatDayAndTime(one.createdAt) }}</p>
+        @if (one.submittedAt; as sent) {
+          <p class="secondary">Sent {{ formatDayAndTime(sent) }}</p>
+        }
+      </div>
 
-      @if (one.status === 'Rejected') {
-        <app-rejection-notice [reason]="record()?.serverError ?? ''" />
+      @if (unfinished()?.serverError; as reason) {
+        <app-rejection-notice [reason]="reason" />
       } @else if (one.status === 'Queued') {
         <p class="notice waiting"><strong>Saved, will send when online</strong></p>
       }
@@ -26,16 +29,15 @@
           observer.
         </p>
       } @else if (narrative(); as text) {
-        <h3>Feedback</h3>
         <app-feedback-view [feedback]="text" />
         @if (text.actionPlan.trim() || text.planTargetDate) {
-          <h3>Action plan</h3>
-          <div class="group row row-text">
-            <p class="written" dir="auto" [textContent]="text.actionPlan.trim()"></p>
+          <section class="note plan">
+            <h3>Action plan</h3>
+            <p class="written" [textContent]="text.actionPlan.trim()"></p>
             @if (text.planTargetDate; as day) {
               <p class="secondary">Target date: {{ formatDay(day) }}</p>
             }
-          </div>
+          </section>
         }
       } @else if (narrative() === null) {
         <p class="notice">
@@ -46,19 +48,15 @@
   } @else {
     <p class="centred">This observation is not on this device</p>
   }
-</ion-content>
 
-@if (one && isUnfinished(one)) {
-  <ion-footer>
-    @if (one.status === 'Draft') {
-      <ion-button expand="block" (click)="resumeDraft()">Resume</ion-button>
-    } @else {
-      <ion-button expand="block" (click)="resumePlan()">
-        {{ one.status === 'Rejected' ? 'Edit action plan' : 'Resume' }}
-      </ion-button>
-    }
-    <ion-button fill="clear" expand="block" class="destructive" (click)="delete()"
-      >Delete</ion-button
-    >
-  </ion-footer>
-}
+  @if (unfinished(); as record) {
+    <footer>
+      @if (!isLost(record)) {
+        <ion-button expand="block" (click)="resume()">
+          {{ record.status === 'Rejected' ? 'Edit action plan' : 'Resume' }}
+        </ion-button>
+      }
+      <ion-button fill="clear" expand="block" class="bad" (click)="delete(page)">Delete</ion-button>
+    </footer>
+  }
+</app-page>

@@ -15,7 +15,7 @@ select {
   border-radius: 12px;
   background: var(--surface);
   color: inherit;
-  font-size: 1rem;
+  font-size: max(1rem, 16px);
   text-overflow: ellipsis;
 }
 
@@ -34,8 +34,4 @@ select {
   border-width: 0 2px 2px 0;
   transform: rotate(45deg);
   pointer-events: none;
-}
-
-strong {
-  font-weight: 600;
 }

@@ -1,13 +1,4 @@
-<app-page-header heading="My observations" (back)="navigation.navigateBack('/home')">
-  <app-refresh-button />
-</app-page-header>
-
-<ion-content>
-  @defer (on idle) {
-    <ion-refresher slot="fixed" appPullToRefresh><ion-refresher-content /></ion-refresher>
-  }
-  <app-device-notices />
-
+<app-page heading="My observations" refreshable>
   @if (workspace.observations().length > 0) {
     <div class="filters">
       <div>
@@ -15,7 +6,9 @@
         <select #rotation id="rotation-filter" (change)="rotationFilter.set(rotation.value)">
           <option value="">All rotations</option>
           @for (option of rotations(); track option.id) {
-            <option [value]="option.id">{{ option.name }}</option>
+            <option [value]="option.id" [selected]="option.id === rotationFilter()">
+              {{ option.label }}
+            </option>
           }
         </select>
       </div>
@@ -24,7 +17,9 @@
         <select #status id="status-filter" (change)="statusFilter.set(status.value)">
           <option value="">All statuses</option>
           @for (option of statuses; track option) {
-            <option [value]="option">{{ looks[option].label }}</option>
+            <option [value]="option" [selected]="option === statusFilter()">
+              {{ looks[option].label }}
+            </option>
           }
         </select>
       </div>
@@ -38,12 +33,21 @@
             class="row"
             (click)="navigation.navigateForward(['/my-observations', one.id])"
           >
+            <span
+              class="initials"
+              aria-hidden="true"
+              [attr.data-initials]="initialsOf(one.observerName)"
+            ></span>
             <span class="row-text">
               <strong>{{ one.encounterTypeName }}</strong>
-              <span class="secondary">{{ one.observerName }} · {{ one.rotationName }}</span>
+              <span class="secondary"
+                ><bdi>{{ one.observerName }}</bdi> · {{ one.rotationName }}</span
+              >
               <span class="spread">
-                <span class="secondary">{{ formatDay(lastMoved(one)) }}</span>
-                <app-status-tag [status]="one.status" />
+                <span class="secondary">{{ observed(one) }}</span>
+                <span class="tag" [class]="looks[one.status].tone">{{
+                  looks[one.status].label
+                }}</span>
               </span>
             </span>
           </button>
@@ -57,15 +61,15 @@
         Show more ({{ hidden }} left)
       </ion-button>
     }
-  } @else if (workspace.history.value()) {
+  } @else if (workspace.historyIsLoaded()) {
     <div class="centred">
       <h2>No observations yet</h2>
       <p class="secondary">Start one when a clinician agrees to watch you with a patient.</p>
     </div>
   }
-  @if (!workspace.history.value()) {
+  @if (!workspace.historyIsLoaded()) {
     <p class="notice" role="status">
-      {{ workspace.refreshing() ? 'Loading' : 'Connect to load' }} your submitted observations
+      {{ whyNotLoaded(workspace.trouble(), 'submitted observations') }}
     </p>
   }
-</ion-content>
+</app-page>

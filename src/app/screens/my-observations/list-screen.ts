@@ -1,58 +1,46 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  inject,
-  linkedSignal,
-  signal,
-} from '@angular/core';
+import { Component, computed, inject, linkedSignal, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
-import { IonContent } from '@ionic/angular/ion-content';
-import { IonRefresher } from '@ionic/angular/ion-refresher';
-import { IonRefresherContent } from '@ionic/angular/ion-refresher-content';
 import { NavController } from '@ionic/angular/nav-controller';
-import { formatDay } from '../../../rules/days';
-import { STATUSES } from '../../../rules/observation';
-import { lastMoved } from '../../../rules/progress';
+import { formatDay, formatDayAndTime, formatSpan } from '../../../rules/days';
+import { STATUSES, Summary } from '../../../rules/observation';
+import { isUnfinished } from '../../../rules/status';
 import { injectWorkspace } from '../../records/workspaces';
-import { DeviceNotices } from '../shared/device-notices';
-import { PageHeader } from '../shared/page-header';
-import { Paging } from '../shared/paging';
-import { PullToRefresh, RefreshButton } from '../shared/refresh';
-import { STATUS_LOOKS, StatusTag } from './status-tag';
+import { whyNotLoaded } from '../../school/trouble';
+import { initialsOf, STATUS_LOOKS } from '../parts/observation/labels';
+import { Page } from '../parts/page/page';
+import { Paging } from '../parts/page/paging';
 
 @Component({
   selector: 'app-my-observations',
-  imports: [
-    DeviceNotices,
-    IonButton,
-    IonContent,
-    IonRefresher,
-    IonRefresherContent,
-    PageHeader,
-    PullToRefresh,
-    RefreshButton,
-    StatusTag,
-  ],
+  imports: [IonButton, Page],
   templateUrl: './list-screen.html',
   styleUrl: './list-screen.css',
-  changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class ListScreen {
   protected readonly workspace = injectWorkspace();
   protected readonly navigation = inject(NavController);
   protected readonly statuses = STATUSES;
   protected readonly looks = STATUS_LOOKS;
-  protected readonly formatDay = formatDay;
-  protected readonly lastMoved = lastMoved;
+  protected readonly initialsOf = initialsOf;
+  protected readonly whyNotLoaded = whyNotLoaded;
 
-  /** Also those that have left the roster but still have observations. */
+  /** Also those that have left the roster but still have observations. Namesakes show dates. */
   protected readonly rotations = computed(() => {
-    const names = new Map(this.workspace.rotations.value()?.map(({ id, name }) => [id, name]));
-    for (const { rotationId, rotationName } of this.workspace.observations()) {
-      if (!names.has(rotationId)) names.set(rotationId, rotationName);
+    const blocks = new Map(
+      this.workspace
+        .rotations()
+        ?.map((one) => [one.id, { ...one, when: formatSpan(one) }] as const),
+    );
+    const all = new Map<string, { name: string; when: string }>(blocks);
+    for (const { rotationId, rotationName: name, createdAt } of this.workspace.observations()) {
+      if (!all.has(rotationId)) all.set(rotationId, { name, when: formatDay(createdAt) });
     }
-    return [...names].map(([id, name]) => ({ id, name }));
+    const isShared = (name: string): boolean =>
+      [...all.values()].filter((one) => one.name === name).length > 1;
+    return [...all].map(([id, { name, when }]) => ({
+      id,
+      label: isShared(name) ? `${name}, ${when}` : name,
+    }));
   });
 
   protected readonly rotationFilter = linkedSignal<{ id: string }[], string>({
@@ -68,8 +56,14 @@ export class ListScreen {
       return this.workspace
         .observations()
         .filter((one) => !rotationId || one.rotationId === rotationId)
-        .filter((one) => !status || one.status === status);
+        .filter((one) => !status || one.status === status)
+        .sort((a, b) => Number(isUnfinished(b)) - Number(isUnfinished(a)));
     }),
     () => [this.rotationFilter(), this.statusFilter()],
   );
+
+  /** The time tells two unfinished records of one day apart. */
+  protected observed(summary: Summary): string {
+    return (isUnfinished(summary) ? formatDayAndTime : formatDay)(summary.createdAt);
+  }
 }

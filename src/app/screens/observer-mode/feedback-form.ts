@@ -1,12 +1,11 @@
 import { computed, Signal, signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import { FormControl, FormGroup, ValidationErrors, Validators } from '@angular/forms';
-import { surnameMatches } from '../../../rules/names';
+import { FormControl, FormGroup } from '@angular/forms';
 import type { DeviceRecord } from '../../../rules/observation';
 import { Domain, DOMAINS } from '../../../rules/roster';
 import { ObserverInput, SURNAME_TRIES } from '../../../rules/status';
 import { COMMENT_LIMIT, FEEDBACK_LIMIT } from '../../../rules/text-limits';
-import { textControl } from '../shared/text-field';
+import { textControl } from '../parts/forms/text-field';
 
 type CommentControls = Record<Domain, FormControl<string>>;
 
@@ -20,25 +19,33 @@ export class FeedbackForm {
         DOMAINS.map((domain) => [domain, textControl(COMMENT_LIMIT)]),
       ) as CommentControls,
     ),
-    observerAttested: new FormControl(false, {
-      nonNullable: true,
-      validators: (control) => Validators.requiredTrue(control),
-    }),
+    observerAttested: new FormControl(false, { nonNullable: true }),
   });
-  readonly surname = new FormControl('', {
-    nonNullable: true,
-    validators: ({ value }) => this.checkSurname(value as string),
-  });
+  /** Judged only at hand-back. Judged while typing, it would give guesses away uncounted. */
+  readonly surname = new FormControl('', { nonNullable: true });
   readonly attempted = signal(false);
-  /** Set only at hand-back. Judged while typing, the field would give guesses away uncounted. */
-  readonly surnameFault = signal<string | null>(null);
+  /** The surname in the box has been tried, and did not match. */
+  readonly missed = signal(false);
 
-  private readonly tick = toSignal(this.fields.controls.observerAttested.statusChanges);
+  private readonly ticked = toSignal(this.fields.controls.observerAttested.valueChanges);
+  private readonly typed = toSignal(this.surname.valueChanges);
+
   readonly tickFault = computed(() =>
-    this.attempted() && this.tick() !== 'VALID' ? 'Tick the box to confirm' : null,
+    this.attempted() && !this.ticked() ? 'Tick the box to confirm' : null,
   );
+  readonly surnameFault = computed(() => {
+    if (this.missed()) return `Surname does not match. ${this.triesLeft()}`;
+    return this.attempted() && !this.typed()?.trim() ? 'Type your surname' : null;
+  });
+  readonly mismatches = computed(() => this.record()?.surnameMismatches ?? 0);
+  readonly triesLeft = computed(() => {
+    const left = SURNAME_TRIES - this.mismatches();
+    return left === 1 ? '1 try left.' : `${left} tries left.`;
+  });
 
-  constructor(private readonly record: Signal<DeviceRecord | undefined>) {}
+  constructor(private readonly record: Signal<DeviceRecord | undefined>) {
+    this.surname.valueChanges.subscribe(() => this.missed.set(false));
+  }
 
   input(): ObserverInput {
     const { domainComments, ...rest } = this.fields.getRawValue();
@@ -46,26 +53,9 @@ export class FeedbackForm {
     return { ...rest, domainComments: Object.fromEntries(written) };
   }
 
-  showFaults(): void {
-    this.attempted.set(true);
-    const left = SURNAME_TRIES - (this.record()?.surnameMismatches ?? 0);
-    if (this.surname.hasError('required')) {
-      this.surnameFault.set('Type your surname');
-    } else if (this.surname.hasError('mismatch')) {
-      const tries = left === 1 ? '1 try' : `${left} tries`;
-      this.surnameFault.set(`Surname does not match. ${tries} left.`);
-    }
-  }
-
   clearAttestation(): void {
     this.attempted.set(false);
-    this.surnameFault.set(null);
     this.surname.reset();
     this.fields.controls.observerAttested.reset();
-  }
-
-  private checkSurname(typed: string): ValidationErrors | null {
-    if (!typed.trim()) return { required: true };
-    return surnameMatches(this.record()?.observerSurname ?? '', typed) ? null : { mismatch: true };
   }
 }

@@ -1,9 +1,13 @@
 .banner {
-  margin: -16px calc(-1 * var(--gutter-end)) 20px calc(-1 * var(--gutter-start));
+  margin: -16px calc(-1 * var(--gutter-end)) 12px calc(-1 * var(--gutter-start));
   padding: 16px var(--gutter-end) 16px var(--gutter-start);
   background: var(--accent);
   color: var(--on-accent);
   font-size: 1.1875rem;
+}
+
+.banner bdi {
+  font-weight: 700;
 }
 
 .attestation {
@@ -14,6 +18,10 @@
   box-shadow: 0 0 0 2px var(--bad);
 }
 
-.surname {
-  margin-top: 20px;
+#surname-hint {
+  margin: -6px 0 8px;
+}
+
+#surname-fault {
+  margin-bottom: 24px;
 }

@@ -1,17 +1,28 @@
-<app-page-header heading="Observer Mode" [hasBack]="false">
-  <ion-button fill="clear" (click)="cancel()">Cancel</ion-button>
-  <app-save-failure below [autosave]="autosave" />
-</app-page-header>
-
 @let draft = record();
-@if (draft && needsAnotherObserver(draft)) {
-  <app-another-observer [record]="draft" (picked)="continueWith($event)" />
-} @else if (draft) {
-  <ion-content>
+@let needsAnother = draft && needsAnotherObserver(draft);
+<app-page heading="Observer Mode" [hasBack]="false">
+  <ion-button tool slot="end" fill="clear" (click)="cancel()">Cancel</ion-button>
+
+  @if (needsAnother) {
+    <h2 appTakesFocus>Choose a different observer</h2>
+    <p class="notice bad" role="alert">
+      <strong>The surname did not match three times</strong>
+      The feedback is kept. If you are <bdi>{{ draft.observerName }}</bdi>, tap Cancel: it keeps the
+      text, and Resume gives you fresh tries.
+    </p>
+    @if (otherObservers().length > 0) {
+      <app-observer-picker [observers]="otherObservers()" [(chosen)]="replacement" />
+    }
+  } @else if (draft) {
     @let controls = form.fields.controls;
+    @let learner = workspace.user().displayName;
     <p class="banner">
-      Observer: <strong>{{ draft.observerName }}</strong> – feedback for
-      <strong>{{ workspace.user.displayName }}</strong>, {{ draft.encounterTypeName }}
+      Observer: <bdi>{{ draft.observerName }}</bdi> – feedback for <bdi>{{ learner }}</bdi>,
+      {{ draft.encounterTypeName }}
+    </p>
+    <p class="secondary">
+      No grade. Type, or use the keyboard's dictation. The learner and the programme office will
+      read it.
     </p>
 
     <app-text-field
@@ -56,11 +67,15 @@
     </label>
     <p id="tick-fault" class="field-notes fault" role="alert">{{ form.tickFault() }}</p>
 
-    <div class="field-label surname" aria-hidden="true">Your surname</div>
+    <div class="field-label" aria-hidden="true">Your surname</div>
+    <p id="surname-hint" class="secondary">
+      To confirm that you are <bdi>{{ draft.observerName }}</bdi>.
+      {{ form.mismatches() && !form.missed() ? form.triesLeft() : '' }}
+    </p>
     <ion-input
       class="box"
       aria-label="Your surname"
-      aria-describedby="surname-fault"
+      aria-describedby="surname-hint surname-fault"
       autocapitalize="words"
       autocomplete="off"
       enterkeyhint="done"
@@ -68,16 +83,24 @@
       [required]="true"
       [formControl]="form.surname"
       [appFieldFault]="form.surnameFault()"
-      (ionInput)="form.surnameFault.set(null)"
-      (keydown.enter)="handBack()"
+      (keydown.enter)="closeKeyboard($event)"
     />
     <p id="surname-fault" class="field-notes fault" role="alert">{{ form.surnameFault() }}</p>
 
-    <div class="actions">
-      <ion-button expand="block" (click)="handBack()">Hand back to learner</ion-button>
-      <p class="secondary saved">
-        {{ autosave.state() === 'saved' ? 'Saved on this device' : '' }}
-      </p>
-    </div>
-  </ion-content>
-}
+    <ion-button expand="block" (click)="handBack()">Hand back to learner</ion-button>
+    <p class="secondary saved">{{ autosave.status() }}</p>
+  }
+
+  @if (needsAnother && otherObservers().length > 0) {
+    <footer>
+      @let observer = replacement();
+      <ion-button
+        expand="block"
+        [disabled]="!observer"
+        (click)="observer && continueWith(observer)"
+      >
+        Continue with this observer
+      </ion-button>
+    </footer>
+  }
+</app-page>

@@ -8,14 +8,19 @@
   </div>
   <div class="action">
     <div role="alert">
-      @if (outcome() === 'failed') {
-        <p class="notice bad"><strong>Sign-in failed, try again</strong></p>
-      } @else if (outcome() === 'offline') {
-        <p class="notice waiting"><strong>You are offline</strong> Connect, then sign in.</p>
+      @if (failure(); as words) {
+        <p class="notice bad">
+          <strong>{{ words }}</strong>
+        </p>
       } @else if (sessionEnded()) {
         <p class="notice"><strong>Sign in again</strong> Your work is kept on this device.</p>
       }
     </div>
+    @if (inIosTab) {
+      <p class="notice waiting">
+        First add this app to your Home Screen: tap Share, then Add to Home Screen.
+      </p>
+    }
     <ion-button expand="block" (click)="start()">
       {{ busy() ? 'Signing in…' : 'Sign in with school account' }}
     </ion-button>

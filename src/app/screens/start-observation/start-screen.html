@@ -1,14 +1,6 @@
-<app-page-header heading="Start observation" (back)="stepBack()">
-  <app-refresh-button />
-  <app-save-failure below [autosave]="autosave" />
-</app-page-header>
-
 @let picked = rotation();
 @let type = encounterType();
-<ion-content>
-  @defer (on idle) {
-    <ion-refresher slot="fixed" appPullToRefresh><ion-refresher-content /></ion-refresher>
-  }
+<app-page heading="Start observation" refreshable [stepBack]="stepBack">
   @if (!picked) {
     <p class="secondary">Step 1 of 3</p>
     <h2 appTakesFocus>Which rotation?</h2>
@@ -17,18 +9,18 @@
         <li>
           <button type="button" class="row" (click)="rotationId.set(rotation.id)">
             <span class="row-text">
-              {{ rotation.name }}
-              <span class="secondary"> Until {{ formatDay(rotation.endDate) }} </span>
+              <strong>{{ rotation.name }}</strong>
+              <span class="secondary">{{ formatSpan(rotation) }}</span>
             </span>
           </button>
         </li>
       } @empty {
         <li class="centred">
-          @if (rotations()) {
-            No active rotations; contact the programme office
-          } @else {
-            Connect once to load your rotations
-          }
+          {{
+            rotations()
+              ? 'No active rotations; contact the programme office'
+              : whyNotLoaded(workspace.trouble(), 'rotations')
+          }}
         </li>
       }
     </ul>
@@ -40,7 +32,7 @@
         <li>
           <button type="button" class="row" (click)="encounterTypeId.set(type.id)">
             <span class="row-text">
-              {{ type.name }}
+              <strong>{{ type.name }}</strong>
               <span class="secondary">{{ domains[type.domain] }}</span>
             </span>
           </button>
@@ -54,12 +46,12 @@
     <h2 appTakesFocus>Who is observing?</h2>
     <app-observer-picker [observers]="picked.observers" [(chosen)]="observer" />
   }
-</ion-content>
 
-@if (type) {
-  <ion-footer>
-    <ion-button expand="block" [disabled]="!encounter()" (click)="handOver()">
-      Hand device to observer
-    </ion-button>
-  </ion-footer>
-}
+  @if (type) {
+    <footer>
+      <ion-button expand="block" [disabled]="!encounter()" (click)="handOver()">
+        Hand device to observer
+      </ion-button>
+    </footer>
+  }
+</app-page>

@@ -2,6 +2,7 @@
   <p class="notice">No observer to choose on this rotation; contact the programme office</p>
 } @else {
   <ion-searchbar
+    class="search"
     placeholder="Search by name"
     enterkeyhint="search"
     (ionFocus)="search()"
@@ -15,9 +16,16 @@
     <div class="group" role="radiogroup" aria-label="Observer">
       @for (observer of matches.shown(); track observer.id) {
         <label class="row">
+          <span
+            class="initials"
+            aria-hidden="true"
+            [attr.data-initials]="initialsOf(observer.fullName)"
+          ></span>
           <span class="row-text">
             {{ observer.fullName }}
-            <span class="secondary">{{ roles[observer.role] }}</span>
+            <span class="secondary"
+              >{{ roles[observer.role] }}{{ recent().includes(observer) ? ' · Recent' : '' }}</span
+            >
           </span>
           <input
             type="radio"

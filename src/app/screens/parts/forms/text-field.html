@@ -1,6 +1,6 @@
 <div class="spread field-label" aria-hidden="true">
   {{ label() }}
-  <span class="secondary count">{{ count() }}</span>
+  <span class="secondary">{{ count() }}</span>
 </div>
 <ion-textarea
   class="box"

@@ -1,9 +1,9 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { Component, computed, input } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import { FormControl, ReactiveFormsModule } from '@angular/forms';
 import { IonTextarea } from '@ionic/angular/ion-textarea';
 import { startWith, switchMap } from 'rxjs';
-import { lengthFault, textLength, TextLimit } from '../../../rules/text-limits';
+import { lengthFault, textLength, TextLimit } from '../../../../rules/text-limits';
 import { FieldFault } from './field-fault';
 
 export function textControl(limit: TextLimit): FormControl<string> {
@@ -19,16 +19,6 @@ let fieldCount = 0;
   selector: 'app-text-field',
   imports: [FieldFault, IonTextarea, ReactiveFormsModule],
   templateUrl: './text-field.html',
-  styles: `
-    :host {
-      display: block;
-      margin-bottom: 20px;
-    }
-    .count {
-      font-variant-numeric: tabular-nums;
-    }
-  `,
-  changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class TextField {
   readonly label = input.required<string>();

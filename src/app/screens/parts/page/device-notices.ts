@@ -1,22 +1,26 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
-import { injectWorkspace } from '../../records/workspaces';
-import { Session } from '../../school/session';
-import { counted } from './labels';
+import { Component, inject } from '@angular/core';
+import { injectWorkspace } from '../../../records/workspaces';
+import { Session } from '../../../school/session';
+import { TROUBLES } from '../../../school/trouble';
+import { counted } from '../observation/labels';
 
 /** Says when what the page shows may be incomplete. */
 @Component({
   selector: 'app-device-notices',
   template: `
-    @if (workspace.api.offline() && workspace.rotations.value()) {
+    @if (workspace.trouble(); as trouble) {
       <p class="notice">
-        <strong>You are offline</strong>
-        You can keep working; observations send when you reconnect.
+        <strong>{{ troubles[trouble] }}</strong>
+        @if (workspace.rotations()) {
+          This may be out of date, but you can keep working.
+        }
+        The app keeps trying.
         @if (session.looksExpired()) {
           You may need to sign in again first.
         }
       </p>
     }
-    @if (workspace.store.damagedCount(); as damaged) {
+    @if (workspace.damagedCount(); as damaged) {
       <p class="notice bad">
         <strong>{{ counted(damaged, 'observation') }} on this device could not be read</strong>
         The damaged data has been left in place. Your other observations are not affected.
@@ -24,10 +28,10 @@ import { counted } from './labels';
     }
   `,
   host: { role: 'status' },
-  changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class DeviceNotices {
   protected readonly workspace = injectWorkspace();
   protected readonly session = inject(Session);
+  protected readonly troubles = TROUBLES;
   protected readonly counted = counted;
 }

@@ -1,0 +1,48 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { emptyRead, SimulatedDevice } from '../../../e2e/support/simulated-device';
+
+beforeEach(() => vi.useFakeTimers({ now: 0 }));
+afterEach(() => vi.useRealTimers());
+
+async function launch(network) {
+  const app = await new SimulatedDevice(network).boot().open('s1001', 'token');
+  await vi.advanceTimersByTimeAsync(0);
+  return app;
+}
+
+test.each(['/me', '/me/rotations', '/me/observations'])(
+  "while %s alone fails there is a notice, and the refresh is retried on the queue's timer",
+  async (failing) => {
+    const attempts = [];
+    const app = await launch(({ url }) => {
+      if (url !== failing) return emptyRead({ url });
+      return attempts.push(Date.now() / 1000) < 5 ? { status: 502 } : emptyRead({ url });
+    });
+    await vi.advanceTimersByTimeAsync(14_000);
+    expect(app.trouble()).toBe('down');
+    await vi.advanceTimersByTimeAsync(200_000);
+    expect(app.trouble()).toBeNull();
+    expect(attempts).toEqual([0, 1, 3, 7, 15]);
+  },
+);
+
+test('a refresh that hangs gives way to the next, and its timeout says nothing later', async () => {
+  let hangs = true;
+  const app = await launch((request) => (hangs ? new Promise(() => {}) : emptyRead(request)));
+  hangs = false;
+  await app.refresh();
+  expect(app.rotations()).toEqual([]);
+  await vi.advanceTimersByTimeAsync(15_000);
+  expect([app.trouble(), app.refreshing()]).toEqual([null, false]);
+});
+
+test.each([
+  [{ status: 0 }, 'offline'],
+  [{ status: 511, body: '<h1>Log in</h1>' }, 'offline'],
+  [{ status: 429 }, 'busy'],
+  [{ status: 500, body: { error: 'Failed' } }, 'down'],
+  [{ status: 404, body: { error: 'Not found' } }, 'down'],
+  [{ status: 401, body: { error: 'Sign in again' } }, 'expired'],
+])('%j is reported as %s', async (reply, trouble) => {
+  expect((await launch(() => reply)).trouble()).toBe(trouble);
+});

@@ -1,0 +1,25 @@
+@let own = progress();
+<div class="spread">
+  <h3>{{ rotation().name }}</h3>
+  @if (showsCount()) {
+    <strong class="count">{{ own.completed }} / {{ own.required }}</strong>
+  }
+</div>
+<p class="secondary">{{ rotation().isCore ? 'Core rotation' : 'Elective' }} · {{ dates() }}</p>
+@if (showsCount()) {
+  @let filled = own.complete ? 1 : own.completed / own.required;
+  <div
+    role="progressbar"
+    aria-valuemax="1"
+    [attr.aria-valuenow]="filled"
+    [attr.aria-label]="rotation().name + ' progress'"
+    [style.--filled]="filled"
+    [style.--steps]="own.required > 12 ? 1 : own.required"
+  ></div>
+}
+<div class="spread">
+  <span class="standing" [class]="standing().tone">{{ standing().words }}</span>
+  @if (own.waiting > 0) {
+    <span class="tag waiting">{{ own.waiting }} waiting to send</span>
+  }
+</div>

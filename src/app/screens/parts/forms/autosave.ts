@@ -1,0 +1,93 @@
+import { computed, DestroyRef, inject, Injectable, signal } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import type { AbstractControl } from '@angular/forms';
+import type { Change } from '../../../../rules/status';
+import { isStorageFull } from '../../../device/storage';
+import { injectWorkspace } from '../../../records/workspaces';
+import { Confirmation } from '../page/confirmation';
+
+interface SaveFailure {
+  readonly cause: string;
+  readonly advice: string;
+}
+
+/** A screen's writes. The screen provides it, and its page shows a failure. */
+@Injectable()
+export class Autosave {
+  private readonly workspace = injectWorkspace();
+  private readonly confirmation = inject(Confirmation);
+  private readonly destroyed = inject(DestroyRef);
+  private readonly lastFailure = signal<SaveFailure | null>(null);
+  private readonly saved = signal(false);
+  private latest: Promise<void> | null = null;
+  private id = '';
+  private edits = (): Change[] => [];
+
+  readonly failure = this.lastFailure.asReadonly();
+  /** Says "Saved" only when the latest write has succeeded. */
+  readonly status = computed(() => (this.saved() ? 'Saved on this device' : ''));
+
+  /** Fills a form from a stored record, follows other tabs' writes to it, and saves each edit. */
+  bind(form: AbstractControl, id: string, edits: () => Change[]): void {
+    this.id = id;
+    this.edits = edits;
+    // Filling must notify the fields, but saving it would echo between two tabs for ever.
+    let filling = false;
+    const fill = (): void => {
+      filling = true;
+      form.reset(this.workspace.record(id));
+      filling = false;
+    };
+    fill();
+    form.valueChanges.pipe(takeUntilDestroyed(this.destroyed)).subscribe(() => {
+      if (!filling) void this.save();
+    });
+    const elsewhere = this.workspace.changedElsewhere().pipe(takeUntilDestroyed(this.destroyed));
+    // After a failed write, the form holds the only copy of its text.
+    elsewhere.subscribe((changedId) => changedId === id && !this.failure() && fill());
+  }
+
+  /** Each write carries all the text, so one that succeeds makes up for any that failed. */
+  save(...then: Change[]): Promise<boolean> {
+    return this.track(this.workspace.change(this.id, ...this.edits(), ...then));
+  }
+
+  /** If the text cannot be saved, asks, and then closes without it. Resolves to whether to leave. */
+  async saveAndClose(close: Change): Promise<boolean> {
+    if (await this.save(close)) return true;
+    const leave = await this.confirmation.ask(() => ({
+      header: 'The latest text is not saved',
+      message: `If you leave now, the unsaved part is lost: ${this.failure()?.cause}.`,
+      decline: 'Stay',
+      accept: 'Leave anyway',
+    }));
+    if (leave) await this.track(this.workspace.change(this.id, close));
+    return leave;
+  }
+
+  /** Resolves to whether the write succeeded. */
+  async track(write: Promise<void>): Promise<boolean> {
+    this.latest = write;
+    this.saved.set(false);
+    const failure = await write.then(() => null, describeFailure);
+    if (this.latest === write) {
+      this.lastFailure.set(failure);
+      this.saved.set(!failure);
+    }
+    return !failure;
+  }
+}
+
+/** The error is shown and not logged, since it can quote the text. */
+function describeFailure(error: unknown): SaveFailure {
+  const keepOpen = 'Keep this screen open';
+  return isStorageFull(error)
+    ? {
+        cause: "this device's storage is full",
+        advice: `${keepOpen}, free some space, then try again.`,
+      }
+    : {
+        cause: "this device's storage failed",
+        advice: `${keepOpen} and try again. (${String(error)})`,
+      };
+}

@@ -1,0 +1,45 @@
+import { Component, computed, input, model, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonSearchbar } from '@ionic/angular/ion-searchbar';
+import { nameSearch } from '../../../../rules/name-search';
+import type { Observer } from '../../../../rules/roster';
+import { injectWorkspace } from '../../../records/workspaces';
+import { Paging } from '../page/paging';
+import { initialsOf, ROLE_LABELS } from './labels';
+
+const RECENT_COUNT = 5;
+
+@Component({
+  selector: 'app-observer-picker',
+  imports: [IonButton, IonSearchbar],
+  templateUrl: './observer-picker.html',
+})
+export class ObserverPicker {
+  private readonly observations = injectWorkspace().observations;
+
+  readonly observers = input.required<readonly Observer[]>();
+  readonly chosen = model<Observer | null>(null);
+
+  protected readonly recent = computed(() => {
+    const byId = new Map(this.observers().map((observer) => [observer.id, observer]));
+    const used = this.observations().flatMap(({ observerId = '' }) => byId.get(observerId) ?? []);
+    return [...new Set(used)].slice(0, RECENT_COUNT);
+  });
+  private readonly ordered = computed(() => [...new Set([...this.recent(), ...this.observers()])]);
+  /** Built when the search box takes the focus, so that neither the list nor a keystroke waits. */
+  protected readonly search = computed(() => nameSearch(this.ordered(), (one) => one.fullName));
+
+  protected readonly roles = ROLE_LABELS;
+  protected readonly initialsOf = initialsOf;
+  protected readonly query = signal('');
+  protected readonly matches = new Paging(
+    computed(() => (this.query() ? this.search()(this.query()) : this.ordered())),
+    this.query,
+  );
+
+  /** Drops a choice that the search hides, so that nobody hands over to a name they cannot see. */
+  protected narrow(query: string): void {
+    this.query.set(query);
+    if (!this.matches.shown().some(({ id }) => id === this.chosen()?.id)) this.chosen.set(null);
+  }
+}

@@ -1,0 +1,34 @@
+dialog {
+  width: 21rem;
+  padding: 20px 20px 12px;
+  border: 0;
+  border-radius: 20px;
+  background: var(--overlay);
+  color: var(--ink);
+  line-height: 1.35;
+  overflow-wrap: anywhere;
+}
+
+dialog::backdrop {
+  background: #000a;
+}
+
+button {
+  width: 100%;
+  min-height: 48px;
+  border-radius: 12px;
+  background: none;
+  color: var(--bad);
+  font: inherit;
+  font-weight: 600;
+}
+
+button.safe {
+  margin: 20px 0 6px;
+  background: var(--accent);
+  color: var(--on-accent);
+}
+
+button:active {
+  opacity: 0.7;
+}
