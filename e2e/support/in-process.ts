@@ -3,6 +3,7 @@ import jwt from '@fastify/jwt';
 import Fastify from 'fastify';
 import { openDatabase } from '../../src/server/database/database';
 import { createService } from '../../src/server/http/service';
+import { csvFolder } from '../../src/server/roster/csv-folder';
 import { importRoster } from '../../src/server/roster/import-roster';
 import { readRoster } from '../../src/server/roster/read-roster';
 import { RosterQueries } from '../../src/server/roster/roster-queries';
@@ -20,7 +21,7 @@ export async function startInProcess({ trustedProxies } = {}) {
   const scratch = new Scratch();
   const path = join(scratch.path, 'test.sqlite');
   const database = openDatabase(path);
-  const useRoster = (edits) => importRoster(database, readRoster(scratch.roster(edits)));
+  const useRoster = (edits) => importRoster(database, readRoster(csvFolder(scratch.roster(edits))));
   const roster = new RosterQueries(database);
   useRoster();
 

@@ -33,12 +33,13 @@ export function observation(changes = {}) {
 export class Scratch {
   readonly path = mkdtempSync(join(tmpdir(), 'clinical-feedback-'));
 
-  /** A copy of the sample roster. Each edit maps a file's text to its new content. */
+  /** A copy of the sample roster. Each edit maps a file's text, less its byte-order mark, to new. */
   roster(edits = {}) {
     const folder = mkdtempSync(join(this.path, 'roster-'));
     cpSync('sample-roster', folder, { recursive: true });
     for (const [file, edit] of Object.entries(edits)) {
-      writeFileSync(join(folder, file), edit(readFileSync(join(folder, file), 'utf8')));
+      const path = join(folder, file);
+      writeFileSync(path, edit(new TextDecoder().decode(readFileSync(path))));
     }
     return folder;
   }
@@ -49,3 +50,7 @@ export class Scratch {
 }
 
 export const withoutRow = (id) => (text) => text.replace(new RegExp(`^${id},.*\n`, 'm'), '');
+
+/** Rows for learners.csv, with the ids l0, l1 and so on. */
+export const classmates = (count, rotationId = 'med-1', prefix = 'l') =>
+  Array.from({ length: count }, (_, n) => `${prefix}${n},Learner ${n},3,${rotationId}\n`).join('');

@@ -26,13 +26,18 @@ export class Service {
     };
   }
 
+  get databasePath() {
+    return join(this.env.DATA_DIR, this.flags.includes('--demo') ? 'demo.sqlite' : 'school.sqlite');
+  }
+
   async start() {
     this.process = spawn(process.execPath, [CLI, 'serve', ...this.flags], { env: this.env });
     this.process.stderr.on('data', (chunk) => (this.log += chunk));
     this.url = await new Promise((resolve, reject) => {
       this.process.stdout.on('data', (chunk) => {
         this.log += chunk;
-        resolve(/http:\S+/.exec(chunk)[0]);
+        const address = /http:\S+/.exec(chunk);
+        if (address) resolve(address[0]);
       });
       this.process.once('close', () => reject(new Error(this.log)));
     });
@@ -49,11 +54,17 @@ export class Service {
   }
 
   run(...args) {
+    return this.pipe('', ...args);
+  }
+
+  /** Runs a command with `input` on its standard input. */
+  pipe(input, ...args) {
     return new Promise((resolve) => {
       const options = { env: this.env, maxBuffer: 1e9 };
-      execFile(process.execPath, [CLI, ...args, ...this.flags], options, (error, stdout, stderr) =>
-        resolve({ code: error?.code ?? 0, stdout, stderr }),
-      );
+      const done = (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr });
+      const child = execFile(process.execPath, [CLI, ...args, ...this.flags], options, done);
+      // A command may refuse before it reads.
+      child.stdin.on('error', () => undefined).end(input);
     });
   }
 

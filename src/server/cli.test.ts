@@ -1,9 +1,8 @@
 import { existsSync, mkdirSync, rmSync, statSync, copyFileSync } from 'node:fs';
 import { join } from 'node:path';
-import Sqlite from 'better-sqlite3';
 import { afterEach, describe, expect, test } from 'vitest';
 import { ApiClient } from '../../e2e/support/api-client';
-import { observation, PLAN, TO_IMPROVE, withoutRow } from '../../e2e/support/samples';
+import { classmates, observation, withoutRow } from '../../e2e/support/samples';
 import { Service } from '../../e2e/support/service';
 
 let service;
@@ -21,7 +20,9 @@ describe('the command line', () => {
     service = new Service();
     const { code, stdout } = await service.run('--help');
     expect(code).toBe(0);
-    expect(stdout).toMatch(/serve +Serve[^]*import DIR +Replace[^]*export +Write/);
+    expect(stdout).toMatch(
+      /serve +Serve[^]*import PATH +Replace[^]*export \[FILE\] +Write[^]*backup FILE +Copy[^]*redact ID +Remove/,
+    );
   });
 
   test.each([
@@ -32,7 +33,13 @@ describe('the command line', () => {
     [['serve'], { ...SCHOOL, TRUST_PROXY: 'true' }, 'TRUST_PROXY must list IP addresses'],
     [['serve'], { PORT: 'eighty' }, 'PORT must be a number from 0 to 65535, not "eighty".'],
     [['export'], {}, 'There is no database at'],
-    [['import', 'nowhere'], {}, 'There is no folder nowhere.'],
+    [['backup', 'copy.sqlite'], {}, 'There is no database at'],
+    [['redact', 'an-id'], {}, 'There is no database at'],
+    [['import', 'nowhere'], {}, 'There is no workbook or folder nowhere.'],
+    [['import', 'sample-roster/learners.csv'], {}, 'give the folder of all four'],
+    [['backup'], {}, 'Give one command'],
+    [['redact', 'an-id', 'Jane'], {}, 'Give one command'],
+    [['backup', 'copy.sqlite', '--force'], {}, 'Only import takes --force.'],
     [['import'], {}, 'Give one command'],
     [['serve', '--fast'], {}, "Unknown option '--fast'"],
   ])('%j fails plainly (%#)', async (args, env, message) => {
@@ -41,6 +48,17 @@ describe('the command line', () => {
     expect([code, stderr]).toEqual([1, expect.stringContaining(message)]);
     expect(stderr).not.toMatch(/^\s+at /m);
     expect(existsSync(service.env.DATA_DIR)).toBe(false);
+  });
+
+  test('import and serve name the database, and say when it is new', async () => {
+    service = new Service();
+    const named = ` ${service.databasePath}`;
+    expect(await service.importRoster()).toContain(`${named} (new)\n`);
+    expect(await service.importRoster()).toContain(`${named}\n`);
+    await (await service.start()).stop();
+    expect(service.log).toContain(`${named}\n`);
+    rmSync(service.env.DATA_DIR, { recursive: true });
+    expect((await service.start()).log).toContain(`${named} (new)\n`);
   });
 
   test('a port that is taken is named', async () => {
@@ -97,6 +115,60 @@ describe('import, while the service runs', () => {
     expect(report.match(/0 added, 0 changed, 0 retired/g)).toHaveLength(4);
   });
 
+  test('offers one encounter type on each rotation that it lists', async () => {
+    service = await new Service().start();
+    await service.importRoster({
+      'encounter-types.csv': (text) => `${text}consent,med-1 SURG-1,Consent,communication`,
+    });
+    const tomas = await service.as('s1002');
+    for (const rotationId of ['med-1', 'surg-1']) {
+      expect((await tomas.call(`/rotations/${rotationId}/encounter-types`)).body).toContainEqual({
+        id: 'consent',
+        rotationId,
+        name: 'Consent',
+        domain: 'communication',
+      });
+      const sent = observation({ rotationId, encounterTypeId: 'consent', observerId: 'obs-03' });
+      expect((await tomas.call('/observations', sent)).status).toBe(201);
+    }
+    const maya = await service.as('s1001');
+    expect((await maya.call('/rotations/derm-1/encounter-types')).body).toHaveLength(1);
+  });
+
+  test('warns of what would leave a learner stuck, and imports all the same', async () => {
+    service = new Service();
+    expect(await service.run('import', 'sample-roster/roster.xlsx')).toMatchObject({
+      code: 0,
+      stderr: '',
+    });
+    const folder = service.scratch.roster({
+      'rotations.csv': (text) =>
+        `${text}psy-1,Psychiatry,yes,5,yes,2027-03-01,2027-04-23\npsy-2,Psychiatry,yes,5,no,2027-04-26,2027-06-18`,
+      'observers.csv': (text) =>
+        `${text}a,Wei Chen,Chen,resident,med-1 surg-1\nb,Wei Chen,Chen,resident,med-1 surg-1\nc,Wei Chen,Chen,resident,derm-1`,
+    });
+    const { code, stdout, stderr } = await service.run('import', folder);
+    expect([code, stdout]).toEqual([0, expect.stringContaining('Observers: 3 added (a, b, c)')]);
+    expect(stderr.trimEnd().split('\n')).toEqual([
+      'Warning: a and b share a rotation as "Wei Chen, resident"; tell them apart in fullName',
+      'Warning: psy-1 is active but has no encounter types',
+      'Warning: psy-1 is active but has no observers',
+    ]);
+  });
+
+  test('stops before it retires most of a class, until --force', async () => {
+    service = new Service();
+    const classOf = (size) =>
+      service.scratch.roster({ 'learners.csv': (text) => text + classmates(size - 3) });
+    await service.run('import', classOf(180));
+    const refused = await service.run('import', classOf(30));
+    expect(refused.code).toBe(1);
+    expect(refused.stderr).toMatch(
+      /^This would retire 150 of the 179 learners on active rotations:\n[^]*150 retired \(l27, [^]*--force.\nNothing was imported.\n$/,
+    );
+    expect((await service.run('import', classOf(30), '--force')).stdout).toContain('150 retired');
+  });
+
   test('changes nothing if any file has a fault', async () => {
     service = await new Service().start();
     const folder = service.scratch.roster({
@@ -106,53 +178,11 @@ describe('import, while the service runs', () => {
     expect(await service.run('import', folder)).toEqual({
       code: 1,
       stdout: '',
-      stderr: 'learners.csv, line 5: id "s1001" is already on line 2\nNothing was imported.\n',
+      stderr:
+        'learners.csv, line 5: id "s1001" is already on line 2, where displayName is "Maya Lindqvist"\nNothing was imported.\n',
     });
     const maya = await service.as('s1001');
     expect((await maya.call('/me/rotations')).body[0].name).toBe('Internal Medicine');
-  });
-});
-
-describe('export', () => {
-  test('keeps accents and line breaks, and lets no cell run as a formula', async () => {
-    service = await new Service().start();
-    const sent = observation({
-      observerId: 'obs-02',
-      wentWell: 'Très bien: "calm", kind;\n=and on time',
-      domainComments: { history: '=1+1', procedure: ' +1', other: '@home', examination: '-ve' },
-      planTargetDate: '2027-03-01',
-    });
-    await (await service.as('s1002')).call('/observations', sent);
-    await service.importRoster({ 'learners.csv': withoutRow('s1002') });
-
-    expect((await service.run('export')).stdout).toMatch(/^\ufeff"id","submittedAt",.*\r\n/);
-    expect(await service.exported()).toEqual([
-      {
-        id: sent.id,
-        submittedAt: expect.stringMatching(/Z$/),
-        learnerId: 's1002',
-        learnerName: 'Tomás Herrera',
-        rotationId: 'med-1',
-        rotationName: 'Internal Medicine',
-        encounterTypeId: 'med-history',
-        encounterTypeName: 'Admission history',
-        observerId: 'obs-02',
-        observerName: 'Inés Sánchez',
-        wentWell: sent.wentWell,
-        toImprove: TO_IMPROVE,
-        historyComment: "'=1+1",
-        examinationComment: "'-ve",
-        procedureComment: "'+1",
-        communicationComment: '',
-        criticalAppraisalComment: '',
-        otherComment: "'@home",
-        actionPlan: PLAN,
-        planTargetDate: '2027-03-01',
-        observerAttested: 'true',
-        attestedAt: sent.attestedAt,
-        createdAt: sent.createdAt,
-      },
-    ]);
   });
 });
 
@@ -185,20 +215,17 @@ describe('under load', () => {
     expect(acknowledged.length).toBeGreaterThanOrEqual(100);
     expect(acknowledged.length).toBeLessThan(400);
     expect(await idsAfterRestart(token)).toEqual(expect.arrayContaining(acknowledged));
-    expect(service.log).toMatch(/^(Clinical Feedback \(demo\) is running at \S+\n)+$/);
+    expect(service.log).toMatch(/^(Clinical Feedback \(demo\) is running at \S+ on .*\n)+$/);
   });
 
   test('a backup restores each record acknowledged before it', async () => {
     service = await new Service().start();
-    const live = join(service.env.DATA_DIR, 'demo.sqlite');
     const backup = join(service.scratch.path, 'backup.sqlite');
-    const { acknowledged, token } = await submitAround(() =>
-      new Sqlite(live).exec(`VACUUM INTO '${backup}'`).close(),
-    );
+    const { acknowledged, token } = await submitAround(() => service.run('backup', backup));
     await service.stop();
     rmSync(service.env.DATA_DIR, { recursive: true });
     mkdirSync(service.env.DATA_DIR);
-    copyFileSync(backup, live);
+    copyFileSync(backup, service.databasePath);
     expect(await idsAfterRestart(token)).toEqual(
       expect.arrayContaining(acknowledged.slice(0, 100)),
     );

@@ -1,25 +1,26 @@
 #!/usr/bin/env node
-import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { openDatabase } from './database/database';
-import { exportObservations } from './observations/export-observations';
-import { describeChanges, importRoster } from './roster/import-roster';
-import { readRoster } from './roster/read-roster';
+import { backupCommand, exportCommand, importCommand, redactCommand } from './office/commands';
 import { databasePath } from './settings';
 import { UserError } from './user-error';
 
+const FLAG = { type: 'boolean', default: false } as const;
 const HELP = `Usage: clinical-feedback <command> [--demo]
 
 Commands:
-  serve        Serve the app and its API.
-  import DIR   Replace the roster with rotations.csv, encounter-types.csv, observers.csv
-               and learners.csv from DIR. All or nothing, and safe while serving.
-  export       Write the submitted observations to standard output as CSV.
+  serve          Serve the app and its API.
+  import PATH    Replace the roster with the sheets of an .xlsx workbook, or the CSV files
+                 of a folder: rotations, encounter-types, observers and learners.
+  export [FILE]  Write progress and observations to FILE.xlsx, or observations alone to
+                 FILE.csv or standard output.
+  backup FILE    Copy the whole database to a new file.
+  redact ID      Remove the words on standard input from one observation.
 
 Options:
-  --demo       Use the demo's database. With serve: a sample roster and a stand-in
-               sign-in page, on 127.0.0.1 only.
-  -h, --help   Show this help.
+  --demo         Use the demo's database. With serve: a sample roster and a stand-in
+                 sign-in page, on 127.0.0.1 only.
+  --force        With import: retire many learners who are on active rotations.
+  -h, --help     Show this help.
 
 Environment:
   DATA_DIR             Folder of the database (./data)
@@ -35,33 +36,23 @@ Environment:
 async function run(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { demo: { type: 'boolean', default: false }, help: { type: 'boolean', short: 'h' } },
+    options: { demo: FLAG, force: FLAG, help: { ...FLAG, short: 'h' } },
   });
-  const [command, directory, surplus] = positionals;
-  const path = databasePath(process.env, values.demo);
+  const [command, target, ...surplus] = positionals;
+  const { demo, force, help } = values;
+  const path = databasePath(process.env, demo);
 
-  if (values.help) {
-    console.log(HELP);
-  } else if (command === 'serve' && directory === undefined) {
+  if (help) return console.log(HELP);
+  if (force && command !== 'import') throw new UserError('Only import takes --force.');
+  if (surplus.length === 0) {
     // Loaded here, so that the other commands start without the web server's libraries.
-    const { serve } = await import('./serve');
-    await serve(process.env, values.demo);
-  } else if (command === 'import' && directory !== undefined && surplus === undefined) {
-    if (!existsSync(directory)) throw new UserError(`There is no folder ${directory}.`);
-    const roster = readRoster(directory);
-    const database = openDatabase(path);
-    console.log(describeChanges(importRoster(database, roster)));
-    database.close();
-  } else if (command === 'export' && directory === undefined) {
-    if (!existsSync(path)) {
-      throw new UserError(`There is no database at ${path}. Check DATA_DIR and --demo.`);
-    }
-    const database = openDatabase(path);
-    await exportObservations(database, process.stdout);
-    database.close();
-  } else {
-    throw new UserError(`Give one command: serve, import DIR or export.\n\n${HELP}`);
+    if (command === 'serve' && !target) return (await import('./serve')).serve(process.env, demo);
+    if (command === 'import' && target) return importCommand(path, target, force);
+    if (command === 'export') return exportCommand(path, target);
+    if (command === 'backup' && target) return backupCommand(path, target);
+    if (command === 'redact' && target) return redactCommand(path, target);
   }
+  throw new UserError(`Give one command, as below.\n\n${HELP}`);
 }
 
 run().catch((error: unknown) => {

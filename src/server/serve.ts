@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
-import { Database, openDatabase } from './database/database';
+import { Database, describeDatabase, openDatabase } from './database/database';
 import { createService } from './http/service';
+import { csvFolder } from './roster/csv-folder';
 import { importRoster } from './roster/import-roster';
 import { readRoster } from './roster/read-roster';
 import { RosterQueries } from './roster/roster-queries';
@@ -16,7 +17,9 @@ const SAMPLE_ROSTER = fileURLToPath(new URL('sample-roster', PACKAGE_ROOT));
 export async function serve(env: Environment, demo: boolean): Promise<void> {
   const { host, port, trustedProxies } = listenSettings(env, demo);
   const settings = demo ? null : schoolSettings(env);
-  const database = openDatabase(databasePath(env, demo));
+  const path = databasePath(env, demo);
+  const where = describeDatabase(path);
+  const database = openDatabase(path);
   const service = await createService({
     database,
     school: settings ? new OpenIdSchool(settings) : demoSchool(database),
@@ -28,11 +31,11 @@ export async function serve(env: Environment, demo: boolean): Promise<void> {
 
   const address = await service.listen({ host, port });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void service.close());
-  console.log(`Clinical Feedback${demo ? ' (demo)' : ''} is running at ${address}`);
+  console.log(`Clinical Feedback${demo ? ' (demo)' : ''} is running at ${address} on ${where}`);
 }
 
 function demoSchool(database: Database): DemoSchool {
   const roster = new RosterQueries(database);
-  if (roster.learners().length === 0) importRoster(database, readRoster(SAMPLE_ROSTER));
+  if (roster.learners().length === 0) importRoster(database, readRoster(csvFolder(SAMPLE_ROSTER)));
   return new DemoSchool(roster);
 }

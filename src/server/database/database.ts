@@ -1,10 +1,23 @@
-import { closeSync, mkdirSync, openSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { closeSync, mkdirSync, openSync, statSync } from 'node:fs';
+import { dirname, resolve } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { UserError } from '../user-error';
 import { MIGRATIONS } from './migrations';
 
 export type Database = Sqlite.Database;
+
+/** An empty file does not count: other SQLite tools leave one wherever they are pointed. */
+const exists = (path: string): boolean => Boolean(statSync(path, { throwIfNoEntry: false })?.size);
+
+export function existingDatabase(path: string): string {
+  if (exists(path)) return path;
+  throw new UserError(`There is no database at ${resolve(path)}. Check DATA_DIR and --demo.`);
+}
+
+/** Call it before opening. A mistyped DATA_DIR shows as a database that is new. */
+export function describeDatabase(path: string): string {
+  return `${resolve(path)}${exists(path) ? '' : ' (new)'}`;
+}
 
 export function openDatabase(path: string): Database {
   // The file holds feedback and the signing key, so only its owner may read it.

@@ -73,4 +73,11 @@ export const MIGRATIONS: readonly string[] = [
     secret TEXT NOT NULL
   ) STRICT;
   `,
+  `
+  ALTER TABLE encounterTypes ADD rotationIds TEXT NOT NULL DEFAULT '[]';
+  UPDATE encounterTypes SET rotationIds = json_array(rotationId);
+  DROP INDEX encounterTypesByRotation;
+  ALTER TABLE encounterTypes DROP rotationId;
+  CREATE INDEX currentEncounterTypes ON encounterTypes (name) WHERE NOT retired;
+  `,
 ];

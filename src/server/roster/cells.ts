@@ -1,38 +1,52 @@
 import * as v from 'valibot';
 import { formatDay } from '../../rules/days';
 import { foldName } from '../../rules/names';
-import { possibleDays } from './date-spellings';
+import { DateOrder, possibleDays } from './date-spellings';
 
-/** Reads one cell as people type it. An issue's message follows the column's name and the value. */
+/** Reads one tidied cell. An issue's message follows the column's name and the value. */
 export type Cell<T> = v.GenericSchema<string, T>;
 
 const MAX_TEXT_LENGTH = 200;
-const YES = ['true', 'yes', 'y', 't', '1'];
-const NO = ['false', 'no', 'n', 'f', '0'];
+// German Excel saves a true or false cell in its own words.
+const YES = ['true', 'yes', 'y', 't', '1', 'wahr'];
+const NO = ['false', 'no', 'n', 'f', '0', 'falsch'];
 const LIST_SEPARATOR = /[\s,;]+/;
+const ROUNDED = /^\d([.,]\d+)?E\+\d+$/i;
+const FORMULA_ERROR = /^#(N\/A|NV|[\p{Lu}/0]+[!?])$/u;
 
-export const text: Cell<string> = v.pipe(
+export const RETYPE_AS_TEXT = 'format the column as Text and enter the ids again';
+
+export const textOrEmpty: Cell<string> = v.pipe(
   v.string(),
-  v.nonEmpty('is empty'),
   v.maxLength(MAX_TEXT_LENGTH, `is longer than ${MAX_TEXT_LENGTH} characters`),
-  v.transform((value) => value.replace(/\s+/g, ' ').normalize()),
+  v.check((value) => !FORMULA_ERROR.test(value), "is a formula's error"),
 );
 
-export const surname: Cell<string> = v.pipe(
+export const text: Cell<string> = v.pipe(textOrEmpty, v.nonEmpty('is empty'));
+
+export const id: Cell<string> = v.pipe(
   text,
-  v.check((value) => foldName(value) !== '', 'has no letters for the observer to type'),
+  v.check((id) => !ROUNDED.test(id), `is a long id that a spreadsheet rounded; ${RETYPE_AS_TEXT}`),
 );
 
 export const rotationId: Cell<string> = v.pipe(
-  text,
+  id,
   v.check((id) => !LIST_SEPARATOR.test(id), 'cannot hold a space, comma or semicolon'),
   v.check((id) => !/^\.\.?$/.test(id), 'cannot be only dots'),
 );
 
-export const idList: Cell<string[]> = v.pipe(
-  v.string(),
-  v.transform((value) => value.normalize().split(LIST_SEPARATOR).filter(Boolean)),
-);
+export function rotationList(known: Set<string | undefined>, where: string): Cell<string[]> {
+  // If the rotations are unreadable, a fault for each mention of one would bury the cause.
+  const isUnknown = (id: string): boolean => known.size > 0 && !known.has(id.toLowerCase());
+  return v.pipe(
+    v.string(),
+    v.transform((value) => value.split(LIST_SEPARATOR).filter(Boolean)),
+    v.check(
+      (ids) => !ids.some(isUnknown),
+      ({ input }) => `names a rotation not in ${where}: ${input.filter(isUnknown).join(', ')}`,
+    ),
+  );
+}
 
 export const wholeNumber: Cell<number> = v.pipe(
   v.string(),
@@ -48,16 +62,20 @@ export const flag: Cell<boolean> = v.pipe(
   v.transform((value) => YES.includes(value)),
 );
 
-export const day: Cell<string> = v.pipe(
-  text,
-  v.transform(possibleDays),
-  v.minLength(1, 'is not a date; write it as YYYY-MM-DD'),
-  v.check(
-    (days) => days.length < 2,
-    ({ input }) => `could be ${input.map(formatDay).join(' or ')}; write it as YYYY-MM-DD`,
-  ),
-  v.transform((days) => days.join()),
-);
+export function day(order: DateOrder | undefined): Cell<string> {
+  return v.pipe(
+    text,
+    v.transform((value) => possibleDays(value, order)),
+    v.minLength(1, 'is not a date; write it as YYYY-MM-DD'),
+    v.check(
+      (days) => days.length < 2,
+      // Excel would turn YYYY-MM-DD back into the same digits, but it keeps a month's name.
+      ({ input }) =>
+        `could be ${input.map(formatDay).join(' or ')}, and the other dates do not settle it; write the month as a word`,
+    ),
+    v.transform((days) => days.join()),
+  );
+}
 
 export function oneOf<T extends string>(choices: readonly T[]): Cell<T> {
   return v.pipe(

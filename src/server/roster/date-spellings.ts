@@ -8,11 +8,21 @@ const SPELLINGS = [
   ...YEAR_LAST.flatMap((dayAndMonth) => [`${dayAndMonth} YYYY`, `${dayAndMonth} YY`]),
 ];
 
-/** Every day that a person could mean: none for a non-date, two for the likes of 04/01/2027. */
-export function possibleDays(spelling: string): string[] {
+export type DateOrder = 'day first' | 'month first';
+
+/** The order that the likes of 2/26/2027 show, unless none does or they disagree. */
+export function dateOrderOf(spellings: string[]): DateOrder | undefined {
+  const dayFirst = spellings.some((text) => /^(1[3-9]|[23]\d)[ ./-]+\d\d?[ ./-]/.test(text));
+  const monthFirst = spellings.some((text) => /^\d\d?[ ./-]+(1[3-9]|[23]\d)[ ./-]/.test(text));
+  if (dayFirst === monthFirst) return undefined;
+  return dayFirst ? 'day first' : 'month first';
+}
+
+/** Every day that a person could mean: none for a non-date, two for 04/01/2027 with no order. */
+export function possibleDays(spelling: string, order?: DateOrder): string[] {
   if (isDay(spelling)) return [spelling];
   const parts = spelling
-    .replace(/[T ]\d{1,2}:\d\d[\d:.]*( ?[ap]m|Z)?$/i, '')
+    .replace(/[T ]\d{1,2}:\d\d[\d:.]*( ?[ap]m)? ?(Z|UTC|[+-]\d\d(:?\d\d)?)?$/i, '')
     .replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i, '')
     .replace(/(?<=\d)(st|nd|rd|th)\b/i, '')
     .replace(/\bsept\b/i, 'Sep')
@@ -21,9 +31,8 @@ export function possibleDays(spelling: string): string[] {
     // Strict parsing takes a day or month only without its leading zero.
     .map((part, index) => (index < 2 || /^\d{4}/.test(spelling) ? part.replace(/^0/, '') : part));
   const readings = SPELLINGS.map((format) => moment.utc(parts.join(' '), format, true));
-  return [
-    ...new Set(
-      readings.filter((day) => day.isValid()).map((day) => day.format(moment.HTML5_FMT.DATE)),
-    ),
-  ];
+  const days = readings.filter((day) => day.isValid()).map((day) => day.format('YYYY-MM-DD'));
+  // SPELLINGS has the day before the month first.
+  if (order === 'day first') return days.slice(0, 1);
+  return order === 'month first' ? days.slice(-1) : [...new Set(days)];
 }

@@ -28,8 +28,8 @@ export class RosterQueries {
       WHERE l.id = ? AND NOT l.retired
       ORDER BY active DESC, isCore DESC, startDate, name`);
     this.encounterTypes = database.prepare(`
-      SELECT id, rotationId, name, domain FROM encounterTypes
-      WHERE rotationId = ? AND NOT retired ORDER BY name`);
+      SELECT t.id, value AS rotationId, name, domain FROM encounterTypes t, json_each(rotationIds)
+      WHERE value = ? AND NOT retired ORDER BY name`);
     this.observers = database.prepare(OBSERVERS_OF_ROTATION);
     this.oneObserver = database.prepare(`${OBSERVERS_OF_ROTATION} AND observerId = ?`);
   }

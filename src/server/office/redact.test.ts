@@ -1,0 +1,120 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { startInProcess } from '../../../e2e/support/in-process';
+import { observation, WENT_WELL } from '../../../e2e/support/samples';
+import { Service } from '../../../e2e/support/service';
+import { observationWithId, redact } from './redact';
+
+describe('the command, while the service runs', () => {
+  let service, maya, sent;
+  beforeEach(async () => {
+    service = await new Service().start();
+    maya = await service.as('s1001');
+    sent = observation({
+      wentWell: 'You put Jane Quixley at ease. JANE QUIXLEY said so.',
+      toImprove: "Check jane\nquixley's allergies before the list.",
+      domainComments: { history: 'Jane Quixley', other: 'No name here' },
+      actionPlan: 'Go back to see Jane Quixley tomorrow.',
+    });
+    await maya.call('/observations', sent);
+  });
+  afterEach(() => service.dispose());
+
+  const history = async () => (await maya.call('/me/observations')).body;
+  const filesWithName = () =>
+    readdirSync(service.env.DATA_DIR).filter((file) =>
+      /quixley/i.test(readFileSync(join(service.env.DATA_DIR, file), 'latin1')),
+    );
+
+  test('replaces the words in every box of that observation only, and a resend changes nothing', async () => {
+    await maya.call('/observations', observation({ wentWell: sent.wentWell }));
+    const [before, other] = await history();
+    expect(await service.pipe('Jane Quixley\r\n', 'redact', sent.id.toUpperCase())).toEqual({
+      code: 0,
+      stdout: 'Replaced 5 times with [removed].\n',
+      stderr: '',
+    });
+    const after = {
+      ...before,
+      wentWell: 'You put [removed] at ease. [removed] said so.',
+      toImprove: "Check [removed]'s allergies before the list.",
+      domainComments: { history: '[removed]', other: 'No name here' },
+      actionPlan: 'Go back to see [removed] tomorrow.',
+    };
+    expect(await maya.call('/observations', sent)).toMatchObject({ status: 200, body: after });
+    expect(await history()).toEqual([after, other]);
+  });
+
+  test('leaves no copy in the log, in free pages or in unused parts of pages', async () => {
+    const long = observation({
+      wentWell: `${'é'.repeat(1980)} Jane Quixley`,
+      toImprove: `${'é'.repeat(1980)} Jane Quixley`,
+    });
+    await maya.call('/observations', long);
+    for (let n = 0; n < 30; n++) await maya.call('/observations', observation());
+    new Sqlite(service.databasePath).exec('PRAGMA wal_checkpoint').close();
+    expect(filesWithName()).toEqual(['demo.sqlite', 'demo.sqlite-wal']);
+
+    for (const { id } of [sent, long]) await service.pipe('Jane Quixley', 'redact', id);
+    await maya.call('/observations', sent);
+    expect(filesWithName()).toEqual([]);
+    expect(await history()).toHaveLength(32);
+  });
+
+  test('says so if a reader keeps the old text alive, and a second run erases it', async () => {
+    const reader = new Sqlite(service.databasePath).exec('BEGIN; SELECT * FROM observations');
+    expect(await service.pipe('Jane Quixley', 'redact', sent.id)).toMatchObject({
+      code: 1,
+      stderr: 'An export or backup is keeping the old text. Redact again when it ends.\n',
+    });
+    reader.close();
+    await service.pipe('Jane Quixley', 'redact', sent.id);
+    expect(filesWithName()).toEqual([]);
+  });
+
+  test.each([
+    ['John Smith', undefined, 'Those words are not in that observation.'],
+    [' \n', undefined, 'Give the words to remove, in up to 2000 characters.'],
+    ['Jane Quixley', 'another-id', 'No observation has that id. Copy it from an export.'],
+  ])('%j in %s is an error that changes nothing', async (words, id, message) => {
+    const before = await history();
+    expect(await service.pipe(words, 'redact', id ?? sent.id)).toEqual({
+      code: 1,
+      stdout: '',
+      stderr: `${message}\n`,
+    });
+    expect(await history()).toEqual(before);
+  });
+});
+
+describe('matching', () => {
+  let school, maya;
+  beforeAll(async () => {
+    school = await startInProcess();
+    maya = await school.as('s1001');
+  });
+  afterAll(() => school.stop());
+
+  test.each([
+    ['Ann', 'Ann needs planning, ann.', '[removed] needs planning, [removed].'],
+    ['josé', 'JOSE\u0301 and José', '[removed] and [removed]'],
+    ["O'Neil", 'Mrs O’NEIL', 'Mrs [removed]'],
+    ['WEISS', 'Frau Weiß', 'Frau [removed]'],
+    ['Yılmaz İnan', 'YILMAZ inan', '[removed]'],
+    ['1234', 'MRN1234, not 12345', 'MRN[removed], not 12345'],
+    ['王伟', '病人王伟很好', '病人[removed]很好'],
+    ['J. (Bed 4)', 'J. (bed 4), not Jo Bed 4', '[removed], not Jo Bed 4'],
+    ['Okafor', 'Mr Okafor', 'Mr [removed]'],
+  ])('%s in %j', async (words, text, left) => {
+    const sent = observation({ domainComments: { other: text } });
+    await maya.call('/observations', sent);
+    expect(redact(school.database, sent.id, words)).toBe(left.split('[removed]').length - 1);
+    expect(observationWithId(school.database, sent.id)).toMatchObject({
+      domainComments: { other: left },
+      wentWell: WENT_WELL,
+      observerName: 'Amara Okafor',
+    });
+  });
+});

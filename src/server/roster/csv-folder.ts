@@ -1,0 +1,58 @@
+import { readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import Papa from 'papaparse';
+import { bestHeader, HEADER_SEARCH_ROWS, Line, RosterSource, SheetFault, tidy } from './sheet';
+
+const MAX_FILE_MEGABYTES = 10;
+const DELIMITERS = [',', ';', '\t'];
+const STRAY_QUOTE = 'a quotation mark on this line is stray or not closed';
+
+export function csvFolder(folder: string): RosterSource {
+  return {
+    rowWord: 'line',
+    labelOf: (sheet) => `${sheet}.csv`,
+    linesOf: (sheet, columns) => {
+      const text = readText(join(folder, `${sheet}.csv`));
+      return parseLines(text, delimiterOf(text, columns));
+    },
+  };
+}
+
+function readText(path: string): string {
+  const file = statSync(path, { throwIfNoEntry: false });
+  if (!file?.isFile()) throw new SheetFault('the file is missing');
+  if (file.size > MAX_FILE_MEGABYTES * 1e6) {
+    throw new SheetFault(`the file is over the limit of ${MAX_FILE_MEGABYTES} MB`);
+  }
+  const text = readFileSync(path, 'utf8').replace(/\r\n?/g, '\n');
+  // Bytes that are not UTF-8 decode to U+FFFD, and UTF-16 leaves NULs between the letters.
+  const damage = text.search(/[\0\ufffd]/);
+  if (damage < 0) return text;
+  const line = text.slice(0, damage).split('\n').length;
+  throw new SheetFault('the text is not UTF-8; save as CSV UTF-8', line);
+}
+
+/** The header settles it. The parser's own guess is misled by a title, and by lists in cells. */
+function delimiterOf(text: string, columns: string[]): string {
+  const top = text.trimStart().split(/\n[\s,;"]*/, HEADER_SEARCH_ROWS);
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    top.map((line, number) => ({ delimiter, number, values: line.split(delimiter) })),
+  );
+  return bestHeader(candidates, columns)?.delimiter ?? ',';
+}
+
+function parseLines(text: string, delimiter: string): Line[] {
+  const lines: Line[] = [];
+  let number = 1;
+  // The parser takes a quotation mark as such only at the very start of a cell.
+  const spacesBeforeQuote = new RegExp(`(?<=^|${delimiter}) +(?=")`, 'gm');
+  Papa.parse<string[]>(text.replace(spacesBeforeQuote, '').trimEnd(), {
+    delimiter,
+    step: ({ data, errors }) => {
+      if (errors.length > 0) throw new SheetFault(STRAY_QUOTE, number);
+      lines.push({ number, values: data.map(tidy) });
+      number += data.join('').split('\n').length;
+    },
+  });
+  return lines;
+}

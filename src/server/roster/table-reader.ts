@@ -1,0 +1,74 @@
+import * as v from 'valibot';
+import { SHOWN } from './findings';
+import { RosterSource, rowsOf, SheetFault, SheetName, SheetRow } from './sheet';
+
+export type RowShape<Row> = v.GenericSchema<unknown, Row> & { readonly entries: v.ObjectEntries };
+
+const OVERFLOW =
+  'the row has more cells than the header; name each column, and in CSV put quotation marks around a list';
+
+/** Checks each sheet's rows against a shape, and gathers the faults of all. */
+export class TableReader {
+  readonly faults: string[] = [];
+  faultCount = 0;
+
+  constructor(private readonly source: RosterSource) {}
+
+  *rows(sheet: SheetName, shape: RowShape<unknown>): Iterable<SheetRow> {
+    const columns = Object.keys(shape.entries);
+    try {
+      yield* rowsOf(this.source.linesOf(sheet, columns), columns);
+    } catch (error) {
+      if (!(error instanceof SheetFault)) throw error;
+      this.report(sheet, error.line, error.message);
+    }
+  }
+
+  /** Rows that differ only in their rotations become one. */
+  read<Row extends { id: string; rotationIds?: string[] }>(
+    sheet: SheetName,
+    shape: RowShape<Row>,
+    rows = this.rows(sheet, shape),
+  ): Row[] {
+    const firsts = new Map<string, { line: number; row: Row }>();
+    for (const { line, cells, overflows } of rows) {
+      if (overflows) this.report(sheet, line, OVERFLOW);
+      // Once the list is full, a row's first fault is enough for the count.
+      const config = { abortPipeEarly: true, abortEarly: this.faultCount > SHOWN };
+      const { success, output: row, issues } = v.safeParse(shape, cells, config);
+      if (!success) {
+        for (const issue of issues) this.report(sheet, line, causeOf(issue, cells));
+        continue;
+      }
+      const first = firsts.get(row.id.toLowerCase());
+      const difference = first && differenceOf(first.row, row);
+      if (difference) {
+        const place = `${this.source.rowWord} ${first.line}`;
+        this.report(sheet, line, `id ${quote(row.id)} is already on ${place}, where ${difference}`);
+      } else if (first) first.row.rotationIds?.push(...(row.rotationIds ?? []));
+      else firsts.set(row.id.toLowerCase(), { line, row });
+    }
+    return [...firsts.values()].map(({ row }) => row);
+  }
+
+  private report(sheet: SheetName, line: number | undefined, cause: string): void {
+    if (++this.faultCount > SHOWN) return;
+    const place = line ? `, ${this.source.rowWord} ${line}` : '';
+    this.faults.push(`${this.source.labelOf(sheet)}${place}: ${cause}`);
+  }
+}
+
+function causeOf(issue: v.BaseIssue<unknown>, cells: SheetRow['cells']): string {
+  const column = v.getDotPath(issue) ?? '';
+  const value = cells[column];
+  return value ? `${column} ${quote(value)} ${issue.message}` : `${column} is empty`;
+}
+
+function differenceOf(first: Record<string, unknown>, row: typeof first): string | undefined {
+  const column = Object.keys(row).find((key) => key !== 'rotationIds' && row[key] !== first[key]);
+  return column && `${column} is ${quote(String(first[column]))}`;
+}
+
+function quote(value: string): string {
+  return JSON.stringify(value.length > 60 ? `${value.slice(0, 60)}…` : value);
+}
