@@ -3,14 +3,12 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { filesIn } from './files.js';
-import { NG } from './tools.js';
+import { joinScripts } from './join-scripts.js';
+import { NG, NGSW_CONFIG } from './tools.js';
 
 function run(...args) {
   // Reports go to standard error, since `npm pack` prints the tarball's name on the other.
-  execFileSync(process.execPath, args, {
-    stdio: ['ignore', 2, 2],
-    env: { ...process.env, NG_BUILD_OPTIMIZE_CHUNKS: '1' },
-  });
+  execFileSync(process.execPath, args, { stdio: ['ignore', 2, 2] });
 }
 
 function compress(folder) {
@@ -22,7 +20,9 @@ function compress(folder) {
 }
 
 export async function buildApp(folder) {
-  run(NG, 'build', 'app');
-  await build({ entryPoints: ['src/app/service-worker.ts'], outdir: folder, bundle: true });
+  run(NG, 'build', 'app', '--stats-json');
+  await joinScripts(folder);
+  run(NGSW_CONFIG, folder, 'ngsw-config.json');
+  await build({ entryPoints: ['scripts/service-worker.ts'], outdir: folder, bundle: true });
   compress(folder);
 }

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, request as forward } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { API_PATH } from '../../src/rules/api-path';
 
 export const API = new RegExp(API_PATH.source.replace('^', '^\\w+ '));
@@ -18,6 +19,7 @@ export const answer =
   });
 
 export const hang = () => new Promise(() => undefined);
+export const drop = () => Promise.reject(new Error('Dropped'));
 
 /** A gate for a fault to wait at: `arrived` resolves when it does, and `release` lets it on. */
 export function checkpoint() {
@@ -38,6 +40,8 @@ const readableBy = ({ headers: { origin } }) =>
 /** Stands between the browser and the service on loopback, and holds all the fault switches. */
 export class WardWifi {
   url = '';
+  /** Milliseconds added to each request. The browser's own throttling does not reach a worker. */
+  latency = 0;
   readonly seen = [];
   private faults = [];
   private readonly server = createServer((request, response) => {
@@ -53,6 +57,11 @@ export class WardWifi {
     await once(this.server.listen(0, '127.0.0.1'), 'listening');
     this.url = `http://127.0.0.1:${this.server.address().port}`;
     return this;
+  }
+
+  /** Angular's worker caches all at once on 127.0.0.1, and not under a name, as at a school. */
+  get namedUrl() {
+    return this.url.replace('127.0.0.1', 'ward.localhost');
   }
 
   /** `fault` gets a function that asks the real service, and the request's body. */
@@ -81,6 +90,7 @@ export class WardWifi {
     const body = await buffer(request);
     const line = `${request.method} ${request.url}`;
     this.seen.push({ line, headers: request.headers, body: body.toString() });
+    if (this.latency) await sleep(this.latency);
     const askService = (sent = body) => this.askService(request, sent);
     const match = this.faults.find(({ pattern }) => pattern.test(line));
     if (match?.once) this.faults = this.faults.filter((fault) => fault !== match);

@@ -1,15 +1,17 @@
-import { ApplicationConfig, inject, isDevMode, provideAppInitializer } from '@angular/core';
+import { ApplicationConfig, inject, provideAppInitializer } from '@angular/core';
 import {
+  PreloadAllModules,
   provideRouter,
   RouteReuseStrategy,
   withComponentInputBinding,
+  withNavigationErrorHandler,
+  withPreloading,
   withRouterConfig,
 } from '@angular/router';
-import { provideServiceWorker } from '@angular/service-worker';
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { provideIonicAngular } from '@ionic/angular/provide';
-import { routes } from './app.routes';
-import { IN_PHONE_SHELL } from './device/shell';
+import { offerToLoadAgain, routes } from './app.routes';
+import { keepOfflineCopy } from './school/offline-copy';
 import { provideSchoolHttp } from './school/school-http';
 import { Session } from './school/session';
 
@@ -20,11 +22,13 @@ export const appConfig: ApplicationConfig = {
     provideRouter(
       routes,
       withComponentInputBinding(),
+      withPreloading(PreloadAllModules),
+      withNavigationErrorHandler(offerToLoadAgain),
       withRouterConfig({ canceledNavigationResolution: 'computed' }),
     ),
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     provideSchoolHttp(),
     provideAppInitializer(() => inject(Session).restore()),
-    provideServiceWorker('service-worker.js', { enabled: !IN_PHONE_SHELL && !isDevMode() }),
+    provideAppInitializer(keepOfflineCopy),
   ],
 };

@@ -1,7 +1,8 @@
 import { inject } from '@angular/core';
-import { CanActivateFn, Router, Routes } from '@angular/router';
+import { CanActivateFn, NavigationError, Router, Routes } from '@angular/router';
 import { Session } from './school/session';
 import { asOnlyPage } from './screens/parts/navigation/as-only-page';
+import { Confirmation } from './screens/parts/page/confirmation';
 import { SignInScreen } from './screens/sign-in/sign-in-screen';
 
 const signedOut: CanActivateFn = async () => {
@@ -20,3 +21,16 @@ export const routes: Routes = [
   },
   { path: '**', redirectTo: 'sign-in' },
 ];
+
+export async function offerToLoadAgain({ url }: NavigationError): Promise<void> {
+  const router = inject(Router);
+  const again = await inject(Confirmation).ask(() => ({
+    header: 'This screen could not load',
+    message: 'Check your connection. Your work is kept on this device.',
+    decline: 'Back to Home',
+    accept: 'Try again',
+  }));
+  // Some browsers never fetch a failed script twice for one page.
+  if (again && navigator.onLine) location.assign(url);
+  else await router.navigateByUrl(again ? url : '/home');
+}

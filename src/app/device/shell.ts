@@ -4,6 +4,7 @@ import { Observable } from 'rxjs';
 import { pluginEvents } from './plugin-events';
 
 export const IN_PHONE_SHELL: boolean = Capacitor.isNativePlatform();
+const DARK_THEME = matchMedia('(prefers-color-scheme: dark)');
 
 /** The phone build names its service in the page. The web build is served by it. */
 export const SERVICE_URL: string =
@@ -17,17 +18,12 @@ export function leaveApp(): Promise<void> {
   return App.minimizeApp();
 }
 
-let barStyle = SystemBarsStyle.Default;
-
-function styleSystemBars(): void {
-  if (IN_PHONE_SHELL) void SystemBars.setStyle({ style: barStyle });
-}
-
-// Android turns Default into light or dark once, and keeps that when the system's theme changes.
-matchMedia('(prefers-color-scheme: dark)').addEventListener('change', styleSystemBars);
-
 /** Keeps the status bar legible over a page that is dark whatever the system's theme. */
 export function setPageIsDark(isDark: boolean): void {
-  barStyle = isDark ? SystemBarsStyle.Dark : SystemBarsStyle.Default;
-  styleSystemBars();
+  const style = isDark ? SystemBarsStyle.Dark : SystemBarsStyle.Default;
+  if (IN_PHONE_SHELL) void SystemBars.setStyle({ style });
+  // Android turns Default into light or dark once, and keeps that when the system's theme changes.
+  DARK_THEME.onchange = () => setPageIsDark(isDark);
 }
+
+setPageIsDark(false);

@@ -1,0 +1,193 @@
+import { readFileSync } from 'node:fs';
+import { test as base, expect, faultsIn } from './support/fixtures';
+import { Phone } from './support/phone';
+import { answer, API, drop, hang } from './support/ward-wifi';
+
+const LATENCY_MS = 150;
+const WORKER_PATIENCE_MS = 15_000;
+const EVERYTHING = /./;
+const FAILED_IMPORT = /Failed to fetch dynamically imported module/;
+const CANNOT_LOAD = 'This screen could not load';
+
+const builtFiles = () =>
+  Object.keys(JSON.parse(readFileSync('dist/app/ngsw.json', 'utf8')).hashTable);
+
+const requestFor = (text) => () => {
+  const holdsIt = (file) =>
+    file.endsWith('.js') && readFileSync(`dist/app${file}`, 'utf8').includes(text);
+  return new RegExp(`^GET ${builtFiles().find(holdsIt)}`);
+};
+const workerCode = () => /^GET \/ngsw-worker\.js/;
+const homeCode = requestFor('Check requirements on the school portal');
+const laterScreens = requestFor('Hand back to learner');
+
+const test = base.extend({
+  phone: async ({ page, context, wifi }, use) => {
+    const faults = faultsIn(context);
+    wifi.latency = LATENCY_MS;
+    await use(new Phone(page, wifi.namedUrl));
+    expect(faults.filter((fault) => !FAILED_IMPORT.test(fault))).toEqual([]);
+  },
+});
+
+/** Angular's worker downloads by itself only when it is left idle, so this never leaves it idle. */
+const keepWorkerBusy = (context) =>
+  context.addInitScript(() => setInterval(() => fetch('/icon.svg').catch(() => undefined), 1000));
+
+/** Looks without asking the worker or the network for anything. */
+const isCopied = (page) =>
+  page.evaluate(async (files) => {
+    const copies = await Promise.all(files.map((file) => caches.match(file, { ignoreVary: true })));
+    return copies.every(Boolean);
+  }, builtFiles());
+
+const workerState = (page) => page.evaluate(async () => (await fetch('/ngsw/state')).text());
+
+/** Also empties the browser's own cache, which a phone may do at any time. */
+async function relaunchOffline(phone, wifi) {
+  wifi.on(EVERYTHING, drop);
+  const devTools = await phone.page.context().newCDPSession(phone.page);
+  await devTools.send('Network.clearBrowserCache');
+  await phone.killAndRelaunch();
+}
+
+async function useEveryScreen(phone) {
+  await phone.handOver({ type: 'Arterial blood gas' });
+  await phone.cancelObserverMode();
+  await phone.getObserved();
+  await phone.page.getByRole('button', { name: 'Target date' }).click();
+  await expect(phone.page.locator('ion-datetime.datetime-ready')).toBeVisible();
+  await phone.submitPlan();
+  await phone.done();
+  await phone.seesCount('1 waiting to send');
+  await phone.openRecord('Admission history');
+}
+
+test('the app is a few files', () => {
+  expect(builtFiles().length).toBeLessThanOrEqual(8);
+});
+
+test('the whole app works offline within 2 s of network time after the first Home', async ({
+  phone,
+  page,
+  context,
+  wifi,
+}) => {
+  await keepWorkerBusy(context);
+  // The worst case: the learner signs in before the Sign-in screen has fetched anything more.
+  wifi.on(/^GET \/service-worker/, drop);
+  wifi.on(homeCode(), drop);
+  await phone.launch();
+  await phone.tap('Sign in with school account');
+  await phone.sees('Maya Lindqvist');
+  wifi.mend();
+  wifi.seen.length = 0;
+  await phone.tap('Maya Lindqvist');
+  await phone.seesCount('0 / 5');
+  await expect.poll(() => isCopied(page)).toBe(true);
+
+  const sinceHome = wifi.seen.slice(wifi.seen.findLastIndex(({ line }) => API.test(line)) + 1);
+  // This holds even if no two of them overlap.
+  expect(sinceHome.length * LATENCY_MS).toBeLessThan(2000);
+  await relaunchOffline(phone, wifi);
+  await useEveryScreen(phone);
+});
+
+for (const [name, file] of [
+  ['the worker', workerCode],
+  ['the later screens', laterScreens],
+]) {
+  test(`sign-in does not wait for ${name}`, async ({ phone, wifi }) => {
+    wifi.on(file(), hang);
+    await phone.launch();
+    await expect.poll(() => wifi.requests(file())).not.toEqual([]);
+    const started = Date.now();
+    await phone.signIn();
+    await phone.seesCount('0 / 5');
+    expect(Date.now() - started).toBeLessThan(WORKER_PATIENCE_MS);
+  });
+}
+
+for (const [name, file] of [
+  ['the worker', workerCode],
+  ["the worker's list of files", () => /^GET \/ngsw\.json\?ngsw/],
+  ['the later screens', laterScreens],
+]) {
+  test(`a failed download of ${name} is tried again`, async ({ phone, page, context, wifi }) => {
+    await keepWorkerBusy(context);
+    wifi.on(file(), drop);
+    await phone.signIn();
+    const failures = wifi.requests(file()).length;
+    await expect.poll(() => wifi.requests(file()).length).toBeGreaterThan(failures);
+    wifi.mend();
+    await expect.poll(() => isCopied(page), { timeout: 40_000 }).toBe(true);
+    await relaunchOffline(phone, wifi);
+    await phone.handOver();
+  });
+}
+
+test('a worker that gave up during an outage is replaced, and the page is not', async ({
+  phone,
+  page,
+  wifi,
+}) => {
+  wifi.on(laterScreens(), answer(502, 'Bad gateway'));
+  await phone.signIn();
+  await page.evaluate(() => (window.samePage = true));
+  await expect.poll(() => workerState(page), { timeout: 40_000 }).toContain('Degraded');
+  wifi.mend();
+  await expect.poll(() => workerState(page), { timeout: 40_000 }).toContain('state: NORMAL');
+  expect(await page.evaluate(() => window.samePage)).toBe(true);
+  await relaunchOffline(phone, wifi);
+  await phone.handOver();
+});
+
+test('a tap whose code cannot load says so, and works once it can', async ({ phone, wifi }) => {
+  wifi.on(laterScreens(), drop);
+  await phone.signIn();
+  await phone.tap('Start observation');
+  await expect(phone.dialog).toContainText(CANNOT_LOAD);
+  await phone.answer('Back to Home');
+  await phone.seesCount('0 / 5');
+
+  await phone.tap('My observations');
+  await expect(phone.dialog).toContainText(CANNOT_LOAD);
+  wifi.mend();
+  await phone.tap('Try again');
+  await phone.isOn('My observations');
+});
+
+test('trying again in airplane mode keeps the page', async ({ phone, page, wifi }) => {
+  wifi.on(laterScreens(), drop);
+  await phone.signIn();
+  await phone.airplaneMode(true);
+  await phone.tap('Start observation');
+  await page.evaluate(() => (window.samePage = true));
+  const failure = page.waitForEvent('requestfailed', (request) => request.url().endsWith('.js'));
+  await phone.tap('Try again');
+  await failure;
+  await expect(phone.dialog).toContainText(CANNOT_LOAD);
+  expect(await page.evaluate(() => window.samePage)).toBe(true);
+});
+
+test('a sign-in whose Home cannot load says so, and is kept', async ({ phone, wifi }) => {
+  wifi.on(homeCode(), drop);
+  await phone.launch();
+  await phone.tap('Sign in with school account');
+  await phone.tap('Maya Lindqvist');
+  await expect(phone.dialog).toContainText(CANNOT_LOAD);
+  wifi.mend();
+  await phone.tap('Try again');
+  await phone.seesCount('0 / 5');
+});
+
+test('a download that hangs is given up, and tried again', async ({ phone, page, wifi }) => {
+  wifi.on(laterScreens(), hang);
+  await phone.launch();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await phone.signIn();
+  await phone.tap('Start observation');
+  await expect(phone.dialog).toContainText(CANNOT_LOAD, { timeout: 40_000 });
+  wifi.mend();
+  await expect.poll(() => isCopied(page), { timeout: 40_000 }).toBe(true);
+});
