@@ -7,19 +7,6 @@ import { answer, API } from './support/ward-wifi';
 
 const HALF_A_SENTENCE = 'You listened well and then';
 
-const fillStorage = (phone) =>
-  phone.page.evaluate(() => {
-    let filler = '';
-    for (let step = 2 ** 22; step >= 1; step /= 2) {
-      try {
-        localStorage.setItem('filler', filler + 'x'.repeat(step));
-        filler += 'x'.repeat(step);
-      } catch {
-        // That step did not fit, so the next is half of it.
-      }
-    }
-  });
-
 test('killed mid-sentence, the app reopens on the text', async ({ phone }) => {
   await phone.signIn();
   await phone.handOver();
@@ -158,7 +145,7 @@ test('on a full device, submitted text gives way to new feedback', async ({
   ).call('/observations', observation({ wentWell: 'w'.repeat(2000) }));
   await phone.signIn();
   await phone.handOver({ type: 'Arterial blood gas' });
-  await fillStorage(phone);
+  await phone.fillStorage();
   wifi.on(API, answer(503, 'Down'));
   await phone.writeFeedback();
   await phone.sees('Saved on this device');
@@ -176,7 +163,7 @@ test('with nothing left to give way, the text stays on screen with an error', as
 }) => {
   await phone.signIn();
   await phone.handOver();
-  await fillStorage(phone);
+  await phone.fillStorage();
   await phone.writeFeedback();
   await phone.tap('Hand back to learner');
   await phone.sees("Not saved: this device's storage is full");
@@ -186,7 +173,7 @@ test('with nothing left to give way, the text stays on screen with an error', as
   await phone.handBack();
   await phone.sees(WENT_WELL);
 
-  await fillStorage(phone);
+  await phone.fillStorage();
   await phone.submitPlan();
   await phone.sees("Not saved: this device's storage is full");
   await phone.tap('Back');
@@ -202,7 +189,7 @@ test('a full device does not trap the observer', async ({ phone }) => {
   await phone.handOver();
   await phone.writeFeedback();
   await phone.sees('Saved on this device');
-  await fillStorage(phone);
+  await phone.fillStorage();
   await phone.cancelObserverMode();
   expect(await phone.storedRecords()).toMatchObject([{ wentWell: WENT_WELL }]);
 });

@@ -211,6 +211,20 @@ export class Phone {
     await this.isOn('Observation');
   }
 
+  fillStorage() {
+    return this.page.evaluate(() => {
+      let filler = '';
+      for (let step = 2 ** 22; step >= 1; step /= 2) {
+        try {
+          localStorage.setItem('filler', filler + 'x'.repeat(step));
+          filler += 'x'.repeat(step);
+        } catch {
+          // That step did not fit, so the next is half of it.
+        }
+      }
+    });
+  }
+
   stored() {
     return this.page.evaluate(() => ({ ...localStorage }));
   }

@@ -8,7 +8,7 @@
 
   @for (section of sections(); track section.phase) {
     <h2 class="eyebrow">{{ section.title }}</h2>
-    <ul class="rotations">
+    <ul class="rotations" [attr.aria-label]="section.title">
       @for (rotation of section.rotations; track rotation.id) {
         <li><app-rotation-card [rotation]="rotation" [phase]="section.phase" /></li>
       }

@@ -21,8 +21,7 @@
       {{ draft.encounterTypeName }}
     </p>
     <p class="secondary">
-      No grade. Type, or use the keyboard's dictation. The learner and the programme office will
-      read it.
+      No grade. Type or use keyboard dictation. The learner and the programme office read it.
     </p>
 
     <app-text-field

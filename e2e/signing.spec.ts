@@ -1,0 +1,122 @@
+import { expect, test } from './support/fixtures';
+import { WENT_WELL } from './support/samples';
+
+const triesSpent = async (phone) => (await phone.storedRecords())[0].surnameMismatches;
+
+async function missThreeTimes(phone) {
+  await phone.writeFeedback();
+  for (const wrong of ['Okafo', 'Okafr', 'Okaf']) {
+    await phone.write('Your surname', wrong);
+    await phone.tap('Hand back to learner');
+    await phone.sees(/Surname does not match|Choose a different observer/);
+  }
+  await phone.sees('Choose a different observer');
+}
+
+test.beforeEach(async ({ phone }) => {
+  await phone.signIn();
+  await phone.handOver();
+});
+
+for (const surname of ['Dr Okafor', 'Amara Okafor']) {
+  test(`"${surname}" signs`, async ({ phone }) => {
+    await phone.writeFeedback({ surname });
+    await phone.handBack();
+    expect(await phone.storedRecords()).toMatchObject([{ status: 'FeedbackGiven' }]);
+  });
+}
+
+test('one slip costs one try, however often it is handed back', async ({ phone, page }) => {
+  await phone.writeFeedback({ surname: 'Okafo' });
+  await phone.tap('Hand back to learner');
+  await phone.tap('Hand back to learner');
+  await phone.button('Hand back to learner').focus();
+  for (let repeat = 0; repeat < 5; repeat++) await page.keyboard.down('Enter');
+  await phone.sees('Surname does not match. 2 tries left.');
+  expect(await triesSpent(phone)).toBe(1);
+  await page.reload();
+  await expect(phone.field('Your surname')).toHaveAccessibleDescription(/2 tries left/);
+});
+
+test('Enter in the surname only closes the keyboard, and not in mid-character', async ({
+  phone,
+}) => {
+  await phone.writeFeedback({ surname: 'Okafo' });
+  const surname = phone.field('Your surname');
+  await surname.dispatchEvent('keydown', { key: 'Enter', isComposing: true });
+  await expect(surname).toBeFocused();
+  await surname.press('Enter');
+  await expect(surname).not.toBeFocused();
+  await expect(phone.text('does not match')).toHaveCount(0);
+  expect(await triesSpent(phone)).toBe(0);
+});
+
+test('no try is spent until the rest is complete, and each error comes into view', async ({
+  phone,
+}) => {
+  const showsOnly = async (fault) => {
+    await phone.tap('Hand back to learner');
+    await expect(phone.text(fault)).toBeInViewport({ ratio: 1 });
+    expect(await triesSpent(phone)).toBe(+fault.includes('match'));
+  };
+  await phone.writeFeedback({ wentWell: 'Short', surname: 'Okafo' });
+  await phone.press(phone.tick);
+  await showsOnly('Write at least 20 characters');
+  await phone.write('What went well', 'A long box. '.repeat(200));
+  await showsOnly('Shorten this to 2000 characters');
+  await phone.write('What went well', WENT_WELL);
+  await showsOnly('Tick the box to confirm');
+  await phone.tickTheBox();
+  await showsOnly('Surname does not match');
+});
+
+const DEAD_ENDS = {
+  'one observer': { 'observers.csv': (text) => text.replace(/(?<!Okafor,faculty,)med-1/g, '') },
+  'no longer active': { 'rotations.csv': (text) => text.replace('5,true', '5,false') },
+};
+for (const [name, edits] of Object.entries(DEAD_ENDS)) {
+  test(`after three misses on a rotation with ${name}, the author can still finish`, async ({
+    phone,
+    page,
+    service,
+  }) => {
+    await service.importRoster(edits);
+    await page.reload();
+    await missThreeTimes(phone);
+    await expect(page.getByRole('radio')).toHaveCount(0);
+    await phone.sees('tap Cancel: it keeps the text');
+    await phone.cancelObserverMode();
+    await phone.openRecord('Draft');
+    await phone.tap('Resume');
+    await expect(phone.field('What went well')).toHaveValue(WENT_WELL);
+    await phone.writeFeedback({ surname: 'Okafo' });
+    await phone.tap('Hand back to learner');
+    await phone.sees('2 tries left');
+    await phone.write('Your surname', 'Okafor');
+    await phone.handBack();
+  });
+}
+
+test('a surname that the office corrects applies to a Draft', async ({ phone, service }) => {
+  await phone.cancelObserverMode();
+  await service.importRoster({ 'observers.csv': (text) => text.replaceAll('Okafor', 'Okoro') });
+  await phone.tap('Refresh');
+  await phone.openRecord('Amara Okoro');
+  await phone.tap('Resume');
+  await phone.writeFeedback({ surname: 'Okafor' });
+  await phone.tap('Hand back to learner');
+  await phone.sees('Surname does not match');
+  await phone.write('Your surname', 'Okoro');
+  await phone.handBack();
+});
+
+test('a first-time observer is told what to do, and an empty box looks empty', async ({
+  phone,
+}) => {
+  await phone.sees(/No grade.*dictation.*learner and the programme office/);
+  await expect(phone.field('Your surname')).toHaveAccessibleDescription(/you are Amara Okafor/);
+  await expect(phone.tick).toHaveCSS('appearance', 'none');
+  await expect(phone.tick).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+  await phone.tap('Cancel');
+  await expect(phone.dialog).toContainText('Hand the device back to Maya Lindqvist');
+});

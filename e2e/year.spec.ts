@@ -1,0 +1,185 @@
+import { devices } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { PLAN } from './support/samples';
+import { answer, SUBMIT } from './support/ward-wifi';
+import { loadYear, TODAY } from './support/year';
+
+test.beforeEach(({ page }) => page.clock.install({ time: TODAY }));
+
+test('Home leads with the current rotations, and tells two blocks of one name apart', async ({
+  phone,
+  page,
+  service,
+}) => {
+  await loadYear(service);
+  await phone.signIn();
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Now', 'Coming up', 'Earlier']);
+  await expect(page.getByRole('listitem')).toHaveText([
+    /Internal Medicine.*3 \/ 8.*Ends 26 February 2027.*5 to go/,
+    /Dermatology elective.*Ends 29 January 2027.*No observations required/,
+    /Obstetrics and Gynaecology.*0 \/ 6.*1 Mar – 9 Apr 2027/,
+    /Psychiatry/,
+    /Surgery.*24 May – 25 Jun 2027/,
+    /Paediatrics.*4 \/ 6.*Ended 2 short of the requirement/,
+    /Internal Medicine.*5 \/ 5.*31 Aug – 23 Oct 2026.*Complete/,
+    /Surgery.*7 \/ 6.*6 Jul – 28 Aug 2026.*Complete/,
+  ]);
+  await phone.button('Sign out').scrollIntoViewIfNeeded();
+  await expect(phone.text('Signed in as Maya Lindqvist')).toBeInViewport({ ratio: 1 });
+
+  await phone.openList();
+  await page.getByLabel('Rotation').selectOption('Internal Medicine, 31 Aug – 23 Oct 2026');
+  await expect(page.getByRole('listitem')).toHaveCount(5);
+  await page.getByLabel('Rotation').selectOption('Paediatrics');
+  await expect(page.getByRole('listitem')).toHaveCount(4);
+});
+
+test('unfinished work is one tap from Home, also after signing in again', async ({
+  phone,
+  page,
+  wifi,
+}) => {
+  const opens = async (words, title) => {
+    await phone.isOn('Your progress');
+    await expect(phone.text(words)).toBeInViewport();
+    await phone.press(phone.text(words));
+    await phone.isOn(title);
+  };
+  await phone.signIn();
+  await phone.handOver();
+  await phone.cancelObserverMode();
+  await opens('A draft needs its observer', 'Observation');
+  await phone.tap('Resume');
+  await phone.writeFeedback();
+  await phone.handBack();
+  await phone.tap('Back');
+  await phone.isOn('Your progress');
+  wifi.once(/^GET \/me\/rotations/, answer(401, { error: 'Sign in again' }));
+  await phone.tap('Refresh');
+  await phone.signIn();
+  await opens('Write your action plan', 'Learning plan');
+  wifi.once(SUBMIT, answer(422, { error: 'Observer no longer valid' }));
+  await phone.submitPlan();
+  await phone.sees('Observer no longer valid');
+  await phone.tap('Back');
+  await opens('1 observation rejected', 'Observation');
+  await phone.tap('Back');
+
+  for (const time of ['11:10', '14:20']) {
+    await page.clock.setSystemTime(new Date(`2027-01-19T${time}:00`));
+    await phone.handOver();
+    await phone.cancelObserverMode();
+  }
+  await phone.completeObservation();
+  await opens('2 drafts, 1 rejected', 'My observations');
+  await expect(page.getByRole('listitem').filter({ hasText: 'Draft' })).toHaveText([
+    /14:20/,
+    /11:10/,
+  ]);
+  await expect(page.getByRole('listitem').last()).toContainText('Submitted');
+});
+
+test('among 400 observers, the recent come first and a search finds the one meant', async ({
+  phone,
+  page,
+  service,
+}) => {
+  await loadYear(service);
+  await phone.signIn();
+  await phone.tap('Start observation');
+  await phone.isOn('Start observation');
+  await phone.tapRow('Internal Medicine');
+  await phone.tapRow('Admission history');
+  const observers = page.getByRole('radiogroup').locator('label');
+  const latest = (await service.exported()).sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  for (const index of [0, 1, 2, 3, 4])
+    await expect(observers.nth(index)).toContainText(latest[index].observerName);
+  await page.getByRole('searchbox').fill('Li');
+  await expect(observers.first()).toContainText('Wei Li');
+  await expect(observers.nth(1)).toContainText(/\bLi/);
+  await page.getByRole('searchbox').fill('Dr Okafor');
+  await expect(observers).toHaveText([/Amara Okafor/]);
+});
+
+test.describe('on a Persian phone', () => {
+  test.use({ locale: 'fa-IR' });
+
+  test("the calendar is the app's, and its month wheel picks no day", async ({ phone, page }) => {
+    await phone.signIn();
+    await phone.getObserved();
+    await phone.press(page.getByRole('button', { name: 'Target date' }));
+    await phone.sees('January 2027');
+    await expect(page.getByRole('button', { name: /^Today, Tuesday,? 19 January/ })).toHaveText(
+      '19',
+    );
+    await phone.tap('Show year picker');
+    await phone.press(page.locator('ion-picker-column-option', { hasText: 'March' }));
+    await phone.sees('March 2027');
+    await expect(phone.button('Target date Optional')).toBeVisible();
+    await phone.tap('Hide year picker');
+    for (const day of [10, 24]) {
+      await phone.press(page.getByRole('button', { name: new RegExp(`Wednesday,? ${day} March`) }));
+      await expect(phone.button(`Target date ${day} March 2027`)).toBeVisible();
+      await expect(page.locator('ion-datetime [part~=calendar-day][part~=active]')).toHaveText([
+        `${day}`,
+      ]);
+    }
+  });
+});
+
+test('an English line after an Arabic one keeps its own direction', async ({ phone }) => {
+  await phone.signIn();
+  await phone.getObserved({ wentWell: 'أحسنت في الاستماع إلى المريض\nWell done!' });
+  const [start, mark, left] = await phone.text('Well done!').evaluate((paragraph) => {
+    const edgeOf = (character) => {
+      const range = new Range();
+      const index = paragraph.textContent.indexOf(character);
+      range.setStart(paragraph.firstChild, index);
+      range.setEnd(paragraph.firstChild, index + 1);
+      return range.getBoundingClientRect().left;
+    };
+    return [edgeOf('W'), edgeOf('!'), paragraph.getBoundingClientRect().left];
+  });
+  expect(start).toBe(left);
+  expect(mark).toBeGreaterThan(start);
+});
+
+test.describe('on an iPhone', () => {
+  test.use({ userAgent: devices['iPhone 13'].userAgent });
+
+  test('Sign-in in a tab says to add the app to the Home Screen', async ({ phone, page }) => {
+    await phone.launch();
+    await phone.sees('add this app to your Home Screen');
+    await page.addInitScript(() => (navigator.standalone = true));
+    await page.reload();
+    await phone.sees('Sign in with school account');
+    await expect(phone.text('Home Screen')).toHaveCount(0);
+  });
+
+  test('no field is small enough to make it zoom in, even with small text', async ({
+    phone,
+    page,
+  }) => {
+    const staysLarge = async () => {
+      const sizes = await page
+        .locator('textarea, select, input:not([type=radio], [type=checkbox])')
+        .filter({ visible: true })
+        .evaluateAll((fields) =>
+          fields.map((field) => parseFloat(getComputedStyle(field).fontSize)),
+        );
+      expect(new Set(sizes)).toEqual(new Set([16]));
+    };
+    await phone.signIn();
+    await page.addStyleTag({ content: 'html { font-size: 14px !important }' });
+    await phone.choose();
+    await staysLarge();
+    await phone.tap('Hand device to observer');
+    await phone.writeFeedback();
+    await staysLarge();
+    await phone.handBack();
+    await phone.submitPlan(PLAN);
+    await phone.done();
+    await phone.openList();
+    await staysLarge();
+  });
+});
