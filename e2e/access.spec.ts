@@ -126,7 +126,8 @@ test('the main job works by keyboard alone, and focus follows the page', async (
   await press('Admission history', 'Who is observing?');
   await tabTo(page.getByRole('radio', { name: 'Wei Chen' }));
   await page.keyboard.press('Space');
-  await press('Hand device to observer', 'Observer Mode');
+  await press('Hand device to observer');
+  await expect(phone.text('Observer: Wei Chen')).toBeFocused();
   await type('What went well', WENT_WELL);
   await type('What to improve', TO_IMPROVE);
   await press('Hand back to learner');

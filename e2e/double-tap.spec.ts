@@ -76,7 +76,7 @@ test("the tick box ticks once; selecting a word and the calendar's arrows work a
   await expect(phone.tick).toBeChecked();
   await phone.writeFeedback();
   const field = phone.field('What went well');
-  await field.dblclick({ position: { x: 30, y: 24 } });
+  await field.dblclick({ position: { x: 20, y: 10 } });
   expect(await field.evaluate((box) => box.value.slice(box.selectionStart, box.selectionEnd))).toBe(
     'Open',
   );

@@ -2,7 +2,6 @@
 import '@angular/compiler';
 import { HttpClient, HttpErrorResponse, HttpHeaders, HttpResponse } from '@angular/common/http';
 import { defer, NEVER } from 'rxjs';
-import { LearnerStorage } from '../../src/app/device/learner-storage';
 import { DeviceStorage } from '../../src/app/device/storage';
 import { Workspace } from '../../src/app/records/workspace';
 import { BEARER } from '../../src/app/school/requests';
@@ -43,7 +42,7 @@ export class SimulatedDevice {
   async openTab(learnerId, token, onUnauthorized = () => undefined) {
     const http = new HttpClient({ handle: (request) => defer(() => this.send(request)) });
     const api = new SchoolApi(http, '', token, onUnauthorized);
-    const storage = new LearnerStorage(new DeviceStorage(this.preferences, NEVER), learnerId);
+    const storage = new DeviceStorage(this.preferences, NEVER).ofLearner(learnerId);
     const workspace = new Workspace({ id: learnerId }, api, storage);
     await workspace.open();
     return workspace;

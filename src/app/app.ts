@@ -5,12 +5,13 @@ import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { Platform } from '@ionic/angular/platform';
 import { leaveApp } from './device/shell';
 import { ignoreSecondTaps } from './screens/parts/navigation/single-tap';
-import { Confirmation, ConfirmationDialog } from './screens/parts/page/confirmation';
+import { Confirmation } from './screens/parts/page/confirmation';
+import { ConfirmationDialog } from './screens/parts/page/confirmation-dialog';
 
 @Component({
   selector: 'app-root',
   imports: [ConfirmationDialog, IonApp, IonRouterOutlet],
-  template: '<ion-app><ion-router-outlet /></ion-app><app-confirmation />',
+  template: '<ion-app><ion-router-outlet /></ion-app><dialog appConfirmation></dialog>',
 })
 export class App {
   constructor() {

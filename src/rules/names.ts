@@ -1,48 +1,11 @@
 import type { Observer } from './roster';
 
-/** Letters that Unicode does not split into a base and an accent, as a plain keyboard types them. */
-const PLAIN_SPELLINGS: Readonly<Record<string, string>> = {
-  æ: 'ae',
-  œ: 'oe',
-  ß: 'ss',
-  þ: 'th',
-  ɓ: 'b',
-  đ: 'd',
-  ð: 'd',
-  ɖ: 'd',
-  ɗ: 'd',
-  ə: 'e',
-  ǝ: 'e',
-  ɛ: 'e',
-  ƒ: 'f',
-  ǥ: 'g',
-  ħ: 'h',
-  ı: 'i',
-  ɨ: 'i',
-  ƙ: 'k',
-  ł: 'l',
-  ŋ: 'n',
-  ɲ: 'n',
-  ø: 'o',
-  ɔ: 'o',
-  ŧ: 't',
-  ʉ: 'u',
-  ƴ: 'y',
-  ς: 'σ',
-  ی: 'ي',
-  ى: 'ي',
-  ک: 'ك',
-};
-
-const SPELLED_OUT: Readonly<Record<string, string>> = {
-  ä: 'ae',
-  ö: 'oe',
-  ü: 'ue',
-  ø: 'oe',
-  å: 'aa',
-  đ: 'dj',
-  ə: 'a',
-};
+/** Letters that Unicode does not split into a base and an accent, after what is typed for them. */
+const PLAIN_SPELLINGS = spellingTable(`
+  ae:æ oe:œ ss:ß th:þ b:ɓ d:đðɖɗ e:əǝɛ f:ƒ g:ǥ h:ħ i:ıɨ k:ƙ l:ł n:ŋɲ o:øɔ t:ŧ u:ʉ y:ƴ σ:ς
+  ي:یى
+  ك:ک`);
+const SPELLED_OUT = spellingTable('ae:ä oe:öø ue:ü aa:å dj:đ a:ə');
 
 /** What goes before or after a clinician's name, folded. */
 const TITLES =
@@ -56,6 +19,13 @@ const ACCENTED_LETTER = /([\p{sc=Latn}\p{sc=Grek}\p{sc=Cyrl}\p{sc=Arab}\p{sc=Heb
 
 /** Unicode classes the ʻokina, its kin and the Arabic tatweel as letters, though they are not. */
 const NOT_SPELLING = /[^\p{L}\p{M}\p{N}]|[\u02b0-\u02ff\u0640\ua78c]/gu;
+
+function spellingTable(pairs: string): Partial<Record<string, string>> {
+  const entries = [...pairs.matchAll(/(\S+):(\S+)/gu)].flatMap(([, typed, letters = '']) =>
+    [...letters].map((letter) => [letter, typed] as const),
+  );
+  return Object.fromEntries(entries);
+}
 
 /** A name without its case, accents, spaces and punctuation. */
 export function foldName(name: string): string {

@@ -1,14 +1,6 @@
 import * as v from 'valibot';
 import { surnameMatches } from './names';
-import type {
-  Copy,
-  DeviceRecord,
-  Feedback,
-  Narrative,
-  Observation,
-  Plan,
-  Summary,
-} from './observation';
+import type { Copy, DeviceRecord, Feedback, Observation, Plan, Summary } from './observation';
 import { LOST } from './refusals';
 import type { EncounterType, Observer, Rotation } from './roster';
 import { CompleteFeedback, Submission } from './submission';
@@ -20,6 +12,7 @@ import { CompleteFeedback, Submission } from './submission';
 export type Change = (record: DeviceRecord) => DeviceRecord;
 
 export type ObserverInput = Feedback & Pick<Observation, 'observerAttested'>;
+type ObserverNames = Pick<DeviceRecord, 'observerId' | 'observerName' | 'observerSurname'>;
 
 export interface Encounter {
   readonly rotation: Rotation;
@@ -29,7 +22,7 @@ export interface Encounter {
 
 export const SURNAME_TRIES = 3;
 
-const BLANK: Narrative = {
+const BLANK: Feedback & Plan = {
   wentWell: '',
   toImprove: '',
   domainComments: {},
@@ -37,14 +30,15 @@ const BLANK: Narrative = {
   planTargetDate: null,
 };
 
+const UNSIGNED = { observerAttested: false, surnameMismatches: 0 };
+
 const NOT_IN_SUMMARY: Omit<DeviceRecord, Exclude<keyof Summary, 'observerId'>> = {
   ...BLANK,
+  ...UNSIGNED,
   learnerId: '',
   encounterTypeId: '',
   observerId: '',
   observerSurname: '',
-  observerAttested: false,
-  surnameMismatches: 0,
   attestedAt: null,
   serverError: null,
 };
@@ -82,7 +76,7 @@ export function startDraft(
 ): DeviceRecord {
   return {
     ...NOT_IN_SUMMARY,
-    ...authoredBy(observer),
+    ...namesOf(observer),
     id,
     learnerId,
     status: 'Draft',
@@ -101,11 +95,7 @@ export const resume: Change = when((record) => isUnfinished(record) && !record.o
   surnameMismatches: 0,
 });
 
-export const cancelObserverMode: Change = when(isLocked, {
-  open: undefined,
-  observerAttested: false,
-  surnameMismatches: 0,
-});
+export const cancelObserverMode: Change = when(isLocked, { open: undefined, ...UNSIGNED });
 
 export const leavePlan: Change = when(isPlanOpen, { open: undefined });
 
@@ -128,18 +118,14 @@ export function handBack(typed: string, now: Date, isNewTry = true): Change {
 }
 
 /** Until it is signed, a record follows the roster's spelling of its observer. */
-export function respellObserver({ id, fullName, surname }: Observer): Change {
-  return when(({ status, observerId }) => status === 'Draft' && observerId === id, {
-    observerName: fullName,
-    observerSurname: surname,
-  });
+export function respellObserver(observer: Observer): Change {
+  return when((one) => one.status === 'Draft' && one.observerId === observer.id, namesOf(observer));
 }
 
 export function replaceObserver(observer: Observer): Change {
   return when(
-    (record) =>
-      isLocked(record) && needsAnotherObserver(record) && record.observerId !== observer.id,
-    authoredBy(observer),
+    (one) => isLocked(one) && needsAnotherObserver(one) && one.observerId !== observer.id,
+    { ...namesOf(observer), ...UNSIGNED },
   );
 }
 
@@ -186,14 +172,6 @@ function when(applies: (record: DeviceRecord) => boolean, patch: Partial<DeviceR
   return (record) => (applies(record) ? { ...record, ...patch } : record);
 }
 
-function authoredBy(
-  observer: Observer,
-): Pick<DeviceRecord, `observer${'Id' | 'Name' | 'Surname' | 'Attested'}` | 'surnameMismatches'> {
-  return {
-    observerId: observer.id,
-    observerName: observer.fullName,
-    observerSurname: observer.surname,
-    observerAttested: false,
-    surnameMismatches: 0,
-  };
+function namesOf({ id, fullName, surname }: Observer): ObserverNames {
+  return { observerId: id, observerName: fullName, observerSurname: surname };
 }

@@ -46,7 +46,7 @@ ion-button[fill='clear'] {
   font-weight: 500;
 }
 
-ion-toolbar ion-button {
+app-page > header ion-button {
   font-size: min(1.0625rem, 22px);
 }
 
@@ -90,11 +90,12 @@ ion-searchbar.search {
 
 /* iOS zooms in on a field whose text is under 16 px. */
 ion-content .box,
-ion-content ion-searchbar.search input {
+ion-content select,
+ion-searchbar.search input[type] {
   font-size: max(1.0625rem, 16px);
 }
 
-ion-searchbar.search input,
+ion-searchbar.search input[type],
 ion-searchbar.search button {
   min-width: 44px;
   min-height: 44px;

@@ -1,5 +1,3 @@
-/* The parts that several screens share. */
-
 h2 {
   margin: 4px 0 16px;
   font-size: 1.375rem;
@@ -24,7 +22,8 @@ p {
   margin: 0;
 }
 
-.secondary {
+.secondary,
+.footnote {
   color: var(--muted);
   font-size: 0.9375rem;
 }
@@ -35,13 +34,18 @@ p {
   font-weight: 600;
 }
 
-.group {
-  margin: 0 0 16px;
+ul {
+  margin: 0 0 24px;
   padding: 0;
+  list-style: none;
+}
+
+.group,
+.note {
+  margin: 0 0 12px;
   overflow: hidden;
   border-radius: 16px;
   background: var(--surface);
-  list-style: none;
 }
 
 .group:not(.row) > * + * {
@@ -110,7 +114,7 @@ label.row > input:checked::after {
   clip-path: polygon(16% 54%, 26% 44%, 41% 59%, 74% 24%, 85% 35%, 41% 80%);
 }
 
-.initials::before {
+[data-initials]::before {
   content: attr(data-initials);
   display: grid;
   place-items: center;
@@ -119,9 +123,7 @@ label.row > input:checked::after {
   border-radius: 50%;
   background: var(--accent-tint);
   color: var(--accent);
-  font-size: 15px;
-  font-weight: 600;
-  white-space: nowrap;
+  font: 600 15px var(--ion-font-family);
 }
 
 button.row::after {
@@ -151,17 +153,20 @@ button.row[aria-expanded='true']::after {
   justify-content: space-between;
 }
 
-.good {
+.good,
+.tag.Submitted {
   --tone: var(--good);
   --tint: var(--good-tint);
 }
 
-.waiting {
+.waiting,
+.tag:is(.Draft, .FeedbackGiven) {
   --tone: var(--waiting);
   --tint: var(--waiting-tint);
 }
 
-.bad {
+.bad,
+.tag.Rejected {
   --tone: var(--bad);
   --tint: var(--bad-tint);
 }
@@ -188,7 +193,6 @@ button.row[aria-expanded='true']::after {
   padding: 12px 16px;
   border-radius: 12px;
   font-size: 0.9375rem;
-  text-align: start;
 }
 
 .notice strong {
@@ -197,24 +201,15 @@ button.row[aria-expanded='true']::after {
 
 .centred {
   display: grid;
-  gap: 12px;
+  gap: 8px;
   justify-items: center;
   padding: 48px 8px;
   text-align: center;
 }
 
-.centred h2 {
-  margin: 0;
-}
-
 .centred > ion-icon {
   color: var(--tone, var(--muted));
   font-size: 56px;
-}
-
-app-text-field {
-  display: block;
-  margin-bottom: 20px;
 }
 
 .field-label {
@@ -227,19 +222,17 @@ app-text-field {
 }
 
 .field-notes {
-  margin-top: 6px;
+  margin: 6px 0 20px;
 }
 
 .facts {
+  display: grid;
   margin: -8px 0 16px;
 }
 
 /* One part of what an observer or a learner wrote. */
 .note {
-  margin-bottom: 8px;
   padding: 12px 16px 14px;
-  border-radius: 16px;
-  background: var(--surface);
 }
 
 /* Keeps the writer's line breaks, and lets each line run in its own direction. */
@@ -249,8 +242,8 @@ app-text-field {
 }
 
 /* Keeps its line when empty, so that the page does not jump as it comes and goes. */
-.saved {
+.footnote {
   min-height: 1.35em;
-  margin-top: 8px;
+  margin: 8px 0;
   text-align: center;
 }

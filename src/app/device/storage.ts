@@ -1,24 +1,29 @@
 import type { PreferencesPlugin } from '@capacitor/preferences';
-import type { Observable } from 'rxjs';
+import { filter, map, Observable } from 'rxjs';
 import * as v from 'valibot';
-
-export type KeyValues = Pick<PreferencesPlugin, 'get' | 'set' | 'remove' | 'keys'>;
 
 /** The layout of all stored values. Raising it needs a migration in `read`. */
 const FORMAT = 1;
 const Entry = v.object({ format: v.literal(FORMAT), value: v.unknown() });
 
-/** Entries under this path segment are copies of what the service holds, and give way to others. */
+/** Entries in this folder are copies of what the service holds, and give way to others. */
 export const SPARE = 'spare/';
 
 export class DeviceStorage {
   private lastTask: Promise<unknown> = Promise.resolve();
+  private erased = false;
 
   constructor(
-    private readonly preferences: KeyValues,
-    /** The keys that another tab writes or removes. */
-    readonly changedElsewhere: Observable<string>,
+    private readonly preferences: Pick<PreferencesPlugin, 'get' | 'set' | 'remove' | 'keys'>,
+    private readonly keysChangedElsewhere: Observable<string>,
+    private readonly prefix = '',
   ) {}
+
+  /** One learner's part of the storage. Nothing read or written through it is another's. */
+  ofLearner(id: string): DeviceStorage {
+    const prefix = `learner:${encodeURIComponent(id)}/`;
+    return new DeviceStorage(this.preferences, this.keysChangedElsewhere, prefix);
+  }
 
   /** Storage has no transactions, so tasks that read and then write take turns. */
   inTurn<T>(task: () => Promise<T>): Promise<T> {
@@ -27,36 +32,63 @@ export class DeviceStorage {
     return result;
   }
 
-  async keys(): Promise<string[]> {
-    return (await this.preferences.keys()).keys;
+  /** The names of the entries in a folder such as "record/". */
+  async list(folder: string): Promise<string[]> {
+    const start = this.prefix + folder;
+    const { keys } = await this.preferences.keys();
+    return keys.filter((key) => key.startsWith(start)).map((key) => key.slice(start.length));
+  }
+
+  /** The names of the entries in a folder that another tab writes or removes. */
+  changedElsewhere(folder: string): Observable<string> {
+    const start = this.prefix + folder;
+    return this.keysChangedElsewhere.pipe(
+      filter((key) => key.startsWith(start)),
+      map((key) => key.slice(start.length)),
+    );
   }
 
   /** Null if there is no entry. Rejects if the entry is damaged, and leaves it where it is. */
   async read<T>(key: string, shape: v.GenericSchema<unknown, T>): Promise<T | null> {
-    const { value } = await this.preferences.get({ key });
+    const { value } = await this.preferences.get({ key: this.prefix + key });
     return value === null ? null : v.parse(shape, v.parse(Entry, JSON.parse(value)).value);
   }
 
   async write(key: string, value: unknown): Promise<void> {
-    const entry = { key, value: JSON.stringify({ format: FORMAT, value }) };
+    if (this.erased) throw new Error('The learner has signed out');
+    const entry = { key: this.prefix + key, value: JSON.stringify({ format: FORMAT, value }) };
     try {
       await this.preferences.set(entry);
     } catch (error) {
-      if (isSpare(key) || !isStorageFull(error)) throw error;
-      await Promise.all((await this.keys()).filter(isSpare).map((spare) => this.remove(spare)));
+      if (key.startsWith(SPARE) || !isStorageFull(error)) throw error;
+      // Any learner's spare copies give way.
+      const spares = (await this.preferences.keys()).keys.filter((one) =>
+        one.includes(`/${SPARE}`),
+      );
+      await Promise.all(spares.map((spare) => this.preferences.remove({ key: spare })));
       await this.preferences.set(entry);
     }
   }
 
+  /** For what the service can give again. Resolves to whether it was stored. */
+  writeIfPossible(key: string, value: unknown): Promise<boolean> {
+    const stored = this.inTurn(() => this.write(key, value)).then(() => true);
+    return stored.catch(() => false);
+  }
+
   remove(key: string): Promise<void> {
-    return this.preferences.remove({ key });
+    return this.preferences.remove({ key: this.prefix + key });
+  }
+
+  /** Also refuses later writes, so that a late reply leaves nothing behind. */
+  async erase(): Promise<void> {
+    this.erased = true;
+    await this.inTurn(async () =>
+      Promise.all((await this.list('')).map((key) => this.remove(key))),
+    );
   }
 }
 
 export function isStorageFull(error: unknown): boolean {
   return error instanceof DOMException && error.name === 'QuotaExceededError';
-}
-
-function isSpare(key: string): boolean {
-  return key.includes(`/${SPARE}`);
 }

@@ -1,5 +1,5 @@
 import { computed } from '@angular/core';
-import { reject } from '../../rules/status';
+import { reject } from '../../rules';
 import { failedWith } from '../school/requests';
 import type { SchoolApi } from '../school/school-api';
 import type { RecordStore } from './record-store';

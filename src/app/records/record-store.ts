@@ -1,8 +1,7 @@
 import { computed, signal } from '@angular/core';
 import { concatMap, Observable, share } from 'rxjs';
-import { DeviceRecord } from '../../rules/observation';
-import { Change, isLocked, isUnfinished } from '../../rules/status';
-import type { LearnerStorage } from '../device/learner-storage';
+import { Change, DeviceRecord } from '../../rules';
+import type { DeviceStorage } from '../device/storage';
 
 const FOLDER = 'record/';
 
@@ -12,19 +11,16 @@ export class RecordStore {
   private readonly damaged = signal(0);
 
   readonly records = computed(() => [...this.byId().values()]);
-  readonly lockedId = computed(() => this.records().find(isLocked)?.id ?? null);
   readonly damagedCount = this.damaged.asReadonly();
   /** While subscribed, follows other tabs' writes and emits each record's id. */
   readonly changedElsewhere: Observable<string>;
 
-  constructor(private readonly storage: LearnerStorage) {
-    this.changedElsewhere = storage.changedElsewhere(FOLDER).pipe(
-      concatMap(async (id) => {
-        await this.change(id).catch(() => undefined);
-        return id;
-      }),
-      share(),
-    );
+  constructor(private readonly storage: DeviceStorage) {
+    const reread = async (id: string): Promise<string> => {
+      await this.change(id).catch(() => undefined);
+      return id;
+    };
+    this.changedElsewhere = storage.changedElsewhere(FOLDER).pipe(concatMap(reread), share());
   }
 
   load(): Promise<void> {
@@ -41,17 +37,8 @@ export class RecordStore {
     return this.byId().get(id);
   }
 
-  /** Adding an id again does nothing, so a repeated tap makes one record. */
-  add(record: DeviceRecord): Promise<void> {
-    return this.put(record.id, (stored) => stored ?? record);
-  }
-
   change(id: string, ...changes: Change[]): Promise<void> {
     return this.put(id, (stored) => stored && changes.reduce((last, next) => next(last), stored));
-  }
-
-  delete(id: string): Promise<void> {
-    return this.put(id, (stored) => (stored && isUnfinished(stored) ? null : stored));
   }
 
   /** Starts from what is stored now, which another tab may have moved on or deleted. */
@@ -61,18 +48,14 @@ export class RecordStore {
       const record = next(stored);
       if (!record) await this.storage.remove(FOLDER + id);
       else if (record !== stored) await this.storage.write(FOLDER + id, record);
-      this.show(id, record);
+      const records = new Map(this.byId());
+      if (record) records.set(id, record);
+      else records.delete(id);
+      this.byId.set(records);
     });
   }
 
   private read(id: string): Promise<DeviceRecord | null> {
     return this.storage.read(FOLDER + id, DeviceRecord);
-  }
-
-  private show(id: string, record: DeviceRecord | null): void {
-    const records = new Map(this.byId());
-    if (record) records.set(id, record);
-    else records.delete(id);
-    this.byId.set(records);
   }
 }

@@ -1,9 +1,7 @@
 import { computed, signal } from '@angular/core';
 import * as v from 'valibot';
-import { Copy, Observation, Summary } from '../../rules/observation';
-import { acknowledge, recall } from '../../rules/status';
-import type { LearnerStorage } from '../device/learner-storage';
-import { SPARE } from '../device/storage';
+import { acknowledge, Copy, Observation, recall, Summary } from '../../rules';
+import { DeviceStorage, SPARE } from '../device/storage';
 import { Cached } from '../school/cached';
 import type { SchoolApi } from '../school/school-api';
 import type { RecordStore } from './record-store';
@@ -25,7 +23,7 @@ export class SubmittedRecords {
   readonly listed = computed(() => this.history.value());
 
   constructor(
-    private readonly storage: LearnerStorage,
+    private readonly storage: DeviceStorage,
     private readonly store: RecordStore,
     private readonly api: SchoolApi,
   ) {

@@ -1,11 +1,9 @@
 import { computed } from '@angular/core';
 import { Observable, Subscription } from 'rxjs';
 import * as v from 'valibot';
-import type { DeviceRecord, Narrative, Plan } from '../../rules/observation';
-import { combine } from '../../rules/progress';
-import { User } from '../../rules/roster';
-import { Change, isPlanOpen, queue, respellObserver, writePlan } from '../../rules/status';
-import type { LearnerStorage } from '../device/learner-storage';
+import * as rules from '../../rules';
+import type { Change, DeviceRecord, Narrative, Plan, User } from '../../rules';
+import type { DeviceStorage } from '../device/storage';
 import { Cached } from '../school/cached';
 import { RotationOffer, SchoolApi } from '../school/school-api';
 import { Outbox } from './outbox';
@@ -29,16 +27,15 @@ export class Workspace {
   readonly user = computed(() => this.profile.value() ?? this.userAtSignIn);
   readonly rotations = computed(() => this.offers.value());
   readonly observations = computed(() =>
-    combine(this.store.records(), this.submitted.listed() ?? []),
+    rules.combine(this.store.records(), this.submitted.listed() ?? []),
   );
-  readonly unsent = computed(() =>
-    this.observations().flatMap(({ id, status }) =>
-      status === 'Submitted' ? [] : (this.record(id) ?? []),
-    ),
-  );
+  readonly unsent = computed(() => {
+    const unsent = this.observations().filter(({ status }) => status !== 'Submitted');
+    return unsent.flatMap(({ id }) => this.record(id) ?? []);
+  });
   readonly historyIsLoaded = computed(() => this.submitted.listed() !== null);
-  readonly lockedId = computed(() => this.store.lockedId());
-  readonly openPlanId = computed(() => this.store.records().find(isPlanOpen)?.id);
+  readonly lockedId = computed(() => this.store.records().find(rules.isLocked)?.id);
+  readonly openPlanId = computed(() => this.store.records().find(rules.isPlanOpen)?.id);
   readonly damagedCount = computed(() => this.store.damagedCount());
   readonly refreshing = computed(() => this.reload.running() !== null);
   readonly trouble = computed(() => this.outbox.trouble() ?? this.reload.trouble());
@@ -46,7 +43,7 @@ export class Workspace {
   constructor(
     private readonly userAtSignIn: User,
     private readonly api: SchoolApi,
-    private readonly storage: LearnerStorage,
+    private readonly storage: DeviceStorage,
   ) {
     this.store = new RecordStore(storage);
     this.submitted = new SubmittedRecords(storage, this.store, api);
@@ -54,7 +51,7 @@ export class Workspace {
       // The service answers again, so the notice need not wait for its timer.
       if (this.reload.trouble() && !this.refreshing()) void this.reload.start();
     });
-    this.profile = new Cached(storage, 'user', User);
+    this.profile = new Cached(storage, 'user', rules.User);
     this.offers = new Cached(storage, 'rotations', v.array(RotationOffer));
   }
 
@@ -101,8 +98,9 @@ export class Workspace {
     return this.store.changedElsewhere;
   }
 
+  /** Adding an id again does nothing, so a repeated tap makes one record. */
   add(draft: DeviceRecord): Promise<void> {
-    return this.store.add(draft);
+    return this.store.put(draft.id, (stored) => stored ?? draft);
   }
 
   change(id: string, ...changes: Change[]): Promise<void> {
@@ -110,12 +108,12 @@ export class Workspace {
   }
 
   delete(id: string): Promise<void> {
-    return this.store.delete(id);
+    return this.store.put(id, (stored) => (stored && rules.isUnfinished(stored) ? null : stored));
   }
 
   /** Resolves once the record is stored as Queued. Sending goes on behind. */
   async submit(id: string, plan: Plan): Promise<void> {
-    await this.store.change(id, writePlan(plan), queue);
+    await this.store.change(id, rules.writePlan(plan), rules.queue);
     void this.outbox.flush();
   }
 
@@ -135,7 +133,7 @@ export class Workspace {
     const observers = offers.flatMap((offer) => offer.observers);
     for (const { id, status, observerId } of this.store.records()) {
       const observer = status === 'Draft' && observers.find((one) => one.id === observerId);
-      if (observer) await this.store.change(id, respellObserver(observer));
+      if (observer) await this.store.change(id, rules.respellObserver(observer));
     }
   }
 }

@@ -1,6 +1,5 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
 import { fromEvent, merge, of, take } from 'rxjs';
-import { LearnerStorage } from '../device/learner-storage';
 import { networkChanges } from '../device/network';
 import { askToKeepStorage, DEVICE_STORAGE } from '../device/preferences';
 import { resumes } from '../device/shell';
@@ -38,8 +37,7 @@ export class Workspaces {
 
   private async openFor(account: Account): Promise<void> {
     const { token, user } = account;
-    const storage = new LearnerStorage(this.storage, user.id);
-    const workspace = new Workspace(user, this.apiFor(token), storage);
+    const workspace = new Workspace(user, this.apiFor(token), this.storage.ofLearner(user.id));
     await workspace.open();
     this.latest.set({ account, workspace });
 

@@ -1,6 +1,6 @@
 import { signal } from '@angular/core';
 import type * as v from 'valibot';
-import type { LearnerStorage } from '../device/learner-storage';
+import type { DeviceStorage } from '../device/storage';
 
 /** The last whole answer from the service, kept for use offline. Null until there has been one. */
 export class Cached<T> {
@@ -9,7 +9,7 @@ export class Cached<T> {
   readonly value = this.latest.asReadonly();
 
   constructor(
-    private readonly storage: LearnerStorage,
+    private readonly storage: DeviceStorage,
     private readonly key: string,
     private readonly shape: v.GenericSchema<unknown, T>,
   ) {}

@@ -1,7 +1,6 @@
 import type { HttpClient } from '@angular/common/http';
 import * as v from 'valibot';
-import { Observation } from '../../rules/observation';
-import { EncounterType, Observer, Rotation, User } from '../../rules/roster';
+import { EncounterType, Observation, Observer, Rotation, User } from '../../rules';
 import { Call, failedWith, Reply, request } from './requests';
 
 /** A rotation with the choices that it offers. An inactive one offers none. */

@@ -27,18 +27,14 @@ export class Session {
 
   constructor() {
     // Another tab signed out or in, so this one's learner may no longer be the one at the device.
-    this.storage.changedElsewhere.subscribe((key) => {
-      if (key === KEY) this.current.set(null);
-    });
+    this.storage.changedElsewhere(KEY).subscribe(() => this.current.set(null));
   }
 
   async restore(): Promise<void> {
-    try {
-      const token = await this.storage.read(KEY, v.string());
-      this.current.set(token === null ? null : this.accountOf(token));
-    } catch {
-      // A damaged token costs a sign-in and nothing else.
-    }
+    const stored = this.storage.read(KEY, v.string());
+    const account = stored.then((token) => (token ? this.accountOf(token) : null));
+    // A damaged token costs a sign-in and nothing else.
+    this.current.set(await account.catch(() => null));
   }
 
   async begin(token: string): Promise<void> {

@@ -18,11 +18,3 @@ export function troubleOf(error: unknown): Trouble {
   if (error instanceof RequestFailure) return BY_STATUS[error.status] ?? 'down';
   return isStorageFull(error) ? 'full' : 'device';
 }
-
-/** What stands in place of something that has never loaded. */
-export function whyNotLoaded(trouble: Trouble | null, what: string): string {
-  if (!trouble) return `Loading your ${what}…`;
-  return trouble === 'offline'
-    ? `Connect once to load your ${what}`
-    : `Your ${what} have not loaded yet`;
-}

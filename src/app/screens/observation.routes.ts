@@ -1,6 +1,6 @@
 import { inject } from '@angular/core';
 import { CanActivateFn, CanDeactivateFn, Router, Routes } from '@angular/router';
-import { awaitsPlan } from '../../rules/status';
+import { awaitsPlan } from '../../rules';
 import { injectWorkspace } from '../records/workspaces';
 import { LearningPlanScreen } from './learning-plan/learning-plan-screen';
 import { DetailScreen } from './my-observations/detail-screen';

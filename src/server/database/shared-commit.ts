@@ -1,47 +1,34 @@
+import { setImmediate } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import type { Database } from './database';
 
-interface Write {
-  /** Does the work, and returns what tells its caller the outcome. */
-  readonly run: () => () => void;
-  readonly fail: (error: unknown) => void;
-}
-
 /** Writes that arrive together share one wait for the disk. None resolves until it is durable. */
 export class SharedCommit {
-  private waiting: Write[] = [];
+  private readonly waiting: (() => unknown)[] = [];
+  private outcomes?: Promise<PromiseSettledResult<unknown>[]>;
 
   constructor(private readonly database: Database) {}
 
   /** `work` must throw before it writes or not at all, since nothing rolls it back alone. */
-  run<T>(work: () => T): Promise<T> {
-    return new Promise((resolve, fail) => {
-      const run = (): (() => void) => {
-        const result = work();
-        return () => resolve(result);
-      };
-      if (this.waiting.push({ run, fail }) === 1) setImmediate(() => this.commit());
-    });
+  async run<T>(work: () => T): Promise<T> {
+    const index = this.waiting.push(work) - 1;
+    if (index === 0) this.outcomes = setImmediate().then(() => this.commit(this.waiting.splice(0)));
+    const outcome = (await this.outcomes)?.[index];
+    if (outcome?.status === 'fulfilled') return outcome.value as T;
+    throw outcome?.reason;
   }
 
-  private commit(): void {
-    const writes = this.waiting;
-    this.waiting = [];
-    try {
-      const outcomes = this.database.transaction(() => writes.map(attempt)).immediate();
-      for (const tell of outcomes) tell();
-    } catch (error) {
-      for (const { fail } of writes) fail(error);
-    }
+  private commit(writes: (() => unknown)[]): PromiseSettledResult<unknown>[] {
+    return this.database.transaction(() => writes.map(attempt)).immediate();
   }
 }
 
-function attempt({ run, fail }: Write): () => void {
+function attempt(work: () => unknown): PromiseSettledResult<unknown> {
   try {
-    return run();
-  } catch (error) {
+    return { status: 'fulfilled', value: work() };
+  } catch (reason) {
     // SQLite may have rolled back the whole transaction, so its errors fail every write.
-    if (error instanceof Sqlite.SqliteError) throw error;
-    return () => fail(error);
+    if (reason instanceof Sqlite.SqliteError) throw reason;
+    return { status: 'rejected', reason };
   }
 }

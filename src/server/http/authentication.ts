@@ -1,6 +1,6 @@
 import jwt from '@fastify/jwt';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { User } from '../../rules/roster';
+import type { User } from '../../rules';
 import { Refusal } from '../refusal';
 import type { Session, Sessions } from '../sign-in/sessions';
 

@@ -2,7 +2,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 
 /** Twice the longest valid record, written in four-byte characters. */
 export const BODY_LIMIT_BYTES = 140_000;

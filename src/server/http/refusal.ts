@@ -1,8 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
 
-export { Refusal };
-
 export function replyWithError(
   error: FastifyError | Refusal,
   request: FastifyRequest,

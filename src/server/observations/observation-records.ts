@@ -1,9 +1,6 @@
 import type { Statement } from 'better-sqlite3';
 import * as v from 'valibot';
-import type { Observation } from '../../rules/observation';
-import { REFUSALS } from '../../rules/refusals';
-import { accept } from '../../rules/status';
-import { Submission } from '../../rules/submission';
+import { accept, Observation, REFUSALS, Submission } from '../../rules';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
 import { parseOrRefuse, Refusal } from '../refusal';

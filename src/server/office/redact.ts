@@ -1,6 +1,4 @@
-import type { Observation } from '../../rules/observation';
-import { DOMAINS } from '../../rules/roster';
-import { FEEDBACK_LIMIT, lengthFault } from '../../rules/text-limits';
+import { DOMAINS, FEEDBACK_LIMIT, lengthFault, Observation } from '../../rules';
 import type { Database } from '../database/database';
 import { UserError } from '../user-error';
 

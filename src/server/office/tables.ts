@@ -1,6 +1,4 @@
-import type { Observation } from '../../rules/observation';
-import { progressOf } from '../../rules/progress';
-import { DOMAINS } from '../../rules/roster';
+import { DOMAINS, Observation, progressOf } from '../../rules';
 import type { Database } from '../database/database';
 import { RosterQueries } from '../roster/roster-queries';
 

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
-import { formatDay } from '../../rules/days';
-import { foldName } from '../../rules/names';
+import { foldName, formatDay } from '../../rules';
 import { DateOrder, possibleDays } from './date-spellings';
 
 /** Reads one tidied cell. An issue's message follows the column's name and the value. */

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { isDay } from '../../rules/days';
+import { isDay } from '../../rules';
 
 const YEAR_FIRST = ['YYYY M D', 'YYYYMMDD', 'YYYY MMM D'];
 const YEAR_LAST = ['D M', 'M D', 'D MMM', 'D MMMM', 'MMM D', 'MMMM D'];

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
-import { foldName } from '../../rules/names';
-import { DOMAINS, EncounterType, Observer, ROLES, Rotation, User } from '../../rules/roster';
+import { DOMAINS, EncounterType, foldName, Observer, ROLES, Rotation, User } from '../../rules';
 import * as cell from './cells';
 import { dateOrderOf } from './date-spellings';
 import { refusal } from './findings';

@@ -1,5 +1,5 @@
 import type { Statement } from 'better-sqlite3';
-import type { EncounterType, Observer, Rotation, User } from '../../rules/roster';
+import type { EncounterType, Observer, Rotation, User } from '../../rules';
 import type { Database } from '../database/database';
 
 type RotationRow = Omit<Rotation, 'isCore' | 'active'> & { isCore: number; active: number };

@@ -1,4 +1,4 @@
-import { foldName } from '../../rules/names';
+import { foldName } from '../../rules';
 
 export const SHEETS = ['rotations', 'encounter-types', 'observers', 'learners'] as const;
 export type SheetName = (typeof SHEETS)[number];

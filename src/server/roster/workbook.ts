@@ -1,7 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { unzipSync } from 'fflate';
 import { CellValue, readXlsx, Sheet } from 'hucre/xlsx';
-import { foldName } from '../../rules/names';
+import { foldName } from '../../rules';
 import { refusal } from './findings';
 import { RosterSource, SheetFault, SHEETS, tidy } from './sheet';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { RETURN_ADDRESSES } from '../../rules/return-addresses';
-import type { User } from '../../rules/roster';
+import type { User } from '../../rules';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
 import { learnerIdFrom } from '../roster/learner-id';

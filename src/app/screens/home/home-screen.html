@@ -1,46 +1,27 @@
-<app-page
-  heading="Your progress"
-  refreshable
-  [subheading]="'Signed in as ' + workspace.user().displayName"
-  [hasBack]="false"
->
-  <app-unfinished-work />
+@let account = 'Signed in as ' + workspace.user().displayName;
+<app-page heading="Your progress" refreshable [subheading]="account" [hasBack]="false">
+  <app-unfinished-work (opened)="open($event)" />
 
   @for (section of sections(); track section.phase) {
     <h2 class="eyebrow">{{ section.title }}</h2>
-    <ul class="rotations" [attr.aria-label]="section.title">
+    <ul [attr.aria-label]="section.title">
       @for (rotation of section.rotations; track rotation.id) {
         <li><app-rotation-card [rotation]="rotation" [phase]="section.phase" /></li>
       }
     </ul>
   } @empty {
+    @let missing = whyNotLoaded(workspace.trouble(), 'rotations');
     <p class="group centred" role="status">
-      {{
-        workspace.rotations()
-          ? 'No rotations assigned; contact the programme office'
-          : whyNotLoaded(workspace.trouble(), 'rotations')
-      }}
+      {{ workspace.rotations() ? 'No rotations assigned; contact the programme office' : missing }}
     </p>
   }
-  <div class="last">
-    <p class="secondary">Check requirements on the school portal</p>
-    <app-sign-out-button />
-  </div>
+  <p class="footnote">Check requirements on the school portal</p>
+  <app-sign-out-button />
 
   <footer>
-    <ion-button
-      expand="block"
-      [disabled]="!sections().length"
-      (click)="navigation.navigateForward('/start')"
-    >
+    <ion-button expand="block" [disabled]="!sections().length" (click)="open('/start')">
       Start observation
     </ion-button>
-    <ion-button
-      fill="clear"
-      expand="block"
-      (click)="navigation.navigateForward('/my-observations')"
-    >
-      My observations
-    </ion-button>
+    <ion-button fill="clear" (click)="open('/my-observations')">My observations</ion-button>
   </footer>
 </app-page>

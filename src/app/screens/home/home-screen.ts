@@ -3,12 +3,11 @@ import { toSignal } from '@angular/core/rxjs-interop';
 import { IonButton } from '@ionic/angular/ion-button';
 import { NavController } from '@ionic/angular/nav-controller';
 import { interval, map, merge } from 'rxjs';
-import { dayFromNow } from '../../../rules/days';
-import { phaseOf } from '../../../rules/progress';
+import { dayFromNow, phaseOf } from '../../../rules';
 import { resumes } from '../../device/shell';
 import { injectWorkspace } from '../../records/workspaces';
-import { whyNotLoaded } from '../../school/trouble';
 import { Page } from '../parts/page/page';
+import { whyNotLoaded } from '../parts/words';
 import { RotationCard } from './rotation-card';
 import { SignOutButton } from './sign-out-button';
 import { UnfinishedWork } from './unfinished-work';
@@ -23,20 +22,9 @@ const SECTIONS = [
   selector: 'app-home',
   imports: [IonButton, Page, RotationCard, SignOutButton, UnfinishedWork],
   templateUrl: './home-screen.html',
-  styles: `
-    .rotations {
-      margin: 0 0 24px;
-      padding: 0;
-      list-style: none;
-    }
-    .last {
-      display: grid;
-      gap: 8px;
-      text-align: center;
-    }
-  `,
 })
 export class HomeScreen {
+  private readonly navigation = inject(NavController);
   /** The app can stay open, or asleep, across midnight. */
   private readonly today = toSignal(
     merge(interval(60_000), resumes()).pipe(map(() => dayFromNow(0))),
@@ -44,18 +32,20 @@ export class HomeScreen {
   );
 
   protected readonly workspace = injectWorkspace();
-  protected readonly navigation = inject(NavController);
   protected readonly whyNotLoaded = whyNotLoaded;
 
-  protected readonly sections = computed(() =>
-    SECTIONS.map(({ phase, title }) => {
-      const own = (this.workspace.rotations() ?? []).filter(
-        (one) => phaseOf(one, this.today()) === phase,
-      );
+  protected readonly sections = computed(() => {
+    const all = this.workspace.rotations() ?? [];
+    return SECTIONS.map(({ phase, title }) => {
+      const rotations = all.filter((one) => phaseOf(one, this.today()) === phase);
       // The service puts active and core rotations first. The others lead with the nearest.
-      if (phase === 'upcoming') own.sort((a, b) => a.startDate.localeCompare(b.startDate));
-      if (phase === 'ended') own.sort((a, b) => b.endDate.localeCompare(a.endDate));
-      return { phase, title, rotations: own };
-    }).filter(({ rotations }) => rotations.length > 0),
-  );
+      if (phase === 'upcoming') rotations.sort((a, b) => a.startDate.localeCompare(b.startDate));
+      if (phase === 'ended') rotations.sort((a, b) => b.endDate.localeCompare(a.endDate));
+      return { phase, title, rotations };
+    }).filter(({ rotations }) => rotations.length > 0);
+  });
+
+  protected open(address: string): void {
+    void this.navigation.navigateForward(address);
+  }
 }

@@ -15,20 +15,16 @@
 }
 
 :host(.lead) {
-  --muted: var(--on-lead-muted);
-  --bar: var(--on-lead);
+  --muted: #e3edff;
+  --bar: #fff;
   --pressed: #fff4;
   background: var(--lead);
-  color: var(--on-lead);
+  color: #fff;
 }
 
 h3 {
   flex: 1 1 8rem;
   margin: 0;
-}
-
-.count {
-  font-variant-numeric: tabular-nums;
 }
 
 /* One step for each required observation, so that the bar can be counted. */
@@ -42,10 +38,6 @@ h3 {
 .standing {
   color: var(--tone, var(--muted));
   font-size: 0.9375rem;
-}
-
-.standing.bad {
-  font-weight: 600;
 }
 
 :host(.lead) :is(h3, .count) {

@@ -5,7 +5,9 @@
     <strong class="count">{{ own.completed }} / {{ own.required }}</strong>
   }
 </div>
-<p class="secondary">{{ rotation().isCore ? 'Core rotation' : 'Elective' }} · {{ dates() }}</p>
+@let end = 'Ends ' + words.formatDay(rotation().endDate);
+@let dates = phase() === 'current' ? end : words.formatSpan(rotation());
+<p class="secondary">{{ rotation().isCore ? 'Core rotation' : 'Elective' }} · {{ dates }}</p>
 @if (showsCount()) {
   @let filled = own.complete ? 1 : own.completed / own.required;
   <div
@@ -18,7 +20,7 @@
   ></div>
 }
 <div class="spread">
-  <span class="standing" [class]="standing().tone">{{ standing().words }}</span>
+  <span class="standing" [class]="standing().tone">{{ standing().text }}</span>
   @if (own.waiting > 0) {
     <span class="tag waiting">{{ own.waiting }} waiting to send</span>
   }

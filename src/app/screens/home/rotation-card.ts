@@ -1,47 +1,37 @@
 import { Component, computed, input } from '@angular/core';
-import { formatDay, formatSpan } from '../../../rules/days';
-import { Phase, progressOf } from '../../../rules/progress';
-import type { Rotation } from '../../../rules/roster';
+import { Phase, progressOf, Rotation } from '../../../rules';
 import { injectWorkspace } from '../../records/workspaces';
+import * as words from '../parts/words';
 
 @Component({
   selector: 'app-rotation-card',
   templateUrl: './rotation-card.html',
   styleUrl: './rotation-card.css',
-  host: {
-    '[class]': 'phase()',
-    '[class.lead]': "phase() === 'current' && progress().required > 0",
-  },
+  host: { '[class]': 'phase()', '[class.lead]': 'leads()' },
 })
 export class RotationCard {
-  private readonly workspace = injectWorkspace();
+  private readonly observations = injectWorkspace().observations;
+  private readonly historyIsLoaded = injectWorkspace().historyIsLoaded;
 
   readonly rotation = input.required<Rotation>();
   readonly phase = input.required<Phase>();
 
-  protected readonly progress = computed(() =>
-    progressOf(this.rotation(), this.workspace.observations()),
-  );
+  protected readonly words = words;
+  protected readonly progress = computed(() => progressOf(this.rotation(), this.observations()));
+  private readonly isCounted = computed(() => this.progress().required > 0);
+  protected readonly leads = computed(() => this.phase() === 'current' && this.isCounted());
   /** Until the history has loaded once, "0 / 5" could be a lie. */
-  protected readonly showsCount = computed(
-    () => this.workspace.historyIsLoaded() && this.progress().required > 0,
-  );
-  protected readonly dates = computed(() => {
-    if (this.phase() === 'current') return `Ends ${formatDay(this.rotation().endDate)}`;
-    return formatSpan(this.rotation());
-  });
+  protected readonly showsCount = computed(() => this.isCounted() && this.historyIsLoaded());
   protected readonly standing = computed(() => {
     const { completed, required, complete } = this.progress();
     const { isCore, active } = this.rotation();
-    if (required === 0) return { words: 'No observations required' };
-    if (!this.showsCount()) return { words: 'Count not loaded yet' };
-    if (complete) return { words: 'Complete', tone: 'good' };
+    if (required === 0) return { text: 'No observations required' };
+    if (!this.showsCount()) return { text: 'Count not loaded yet' };
+    if (complete) return { text: 'Complete', tone: 'good' };
+    if (this.phase() === 'upcoming') return { text: '' };
     const left = required - completed;
-    if (this.phase() === 'upcoming') return { words: 'Not started' };
-    if (this.phase() === 'current')
-      return { words: `${left} to go${active ? '' : '; not open for observations'}` };
-    return isCore
-      ? { words: `Ended ${left} short of the requirement`, tone: 'bad' }
-      : { words: 'Ended' };
+    if (this.leads()) return { text: `${left} to go${active ? '' : '; closed to observations'}` };
+    if (!isCore) return { text: 'Ended' };
+    return { text: `Ended ${left} short of the requirement`, tone: 'bad' };
   });
 }

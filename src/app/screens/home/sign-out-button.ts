@@ -1,12 +1,11 @@
 import { Component, inject, signal } from '@angular/core';
+import { Router } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { firstValueFrom, timer } from 'rxjs';
 import { injectWorkspace } from '../../records/workspaces';
 import { Session } from '../../school/session';
-import { counted } from '../parts/observation/labels';
 import { Confirmation } from '../parts/page/confirmation';
-import { Router } from '@angular/router';
-import { tally } from './tally';
+import { counted, tally } from '../parts/words';
 
 /** Long enough for a working network, and far short of the request timeout. */
 const SEND_FIRST_MS = 2000;
@@ -15,7 +14,7 @@ const SEND_FIRST_MS = 2000;
   selector: 'app-sign-out-button',
   imports: [IonButton],
   template: `
-    <ion-button fill="clear" (click)="signOut()">{{
+    <ion-button fill="clear" expand="block" (click)="signOut()">{{
       sending() ? 'Sending…' : 'Sign out'
     }}</ion-button>
   `,
@@ -45,12 +44,10 @@ export class SignOutButton {
     this.sending.set(true);
     await Promise.race([this.workspace.refresh(), firstValueFrom(timer(SEND_FIRST_MS))]);
     this.sending.set(false);
-    const answers = { decline: 'Stay signed in', accept: 'Sign out' };
     // The learner may have moved on while it was sending.
-    return (
-      this.router.url === address &&
-      this.confirmation.ask(() => ({ header: 'Sign out?', message: this.warning(), ...answers }))
-    );
+    if (this.router.url !== address) return false;
+    const question = { header: 'Sign out?', decline: 'Stay signed in', accept: 'Sign out' };
+    return this.confirmation.ask(() => ({ ...question, message: this.warning() }));
   }
 
   private warning(): string {

@@ -1,25 +1,17 @@
-import { Component, computed, inject } from '@angular/core';
-import { NavController } from '@ionic/angular/nav-controller';
-import type { DeviceRecord } from '../../../rules/observation';
-import { isLost, isUnfinished } from '../../../rules/status';
+import { Component, computed, output } from '@angular/core';
+import { isLost, isUnfinished } from '../../../rules';
 import { injectWorkspace } from '../../records/workspaces';
-import { tally } from './tally';
+import { RowText } from '../parts/page/row-text';
+import { tally } from '../parts/words';
 
 /** What exists only on this device and waits for the learner. */
 @Component({
   selector: 'app-unfinished-work',
+  imports: [RowText],
   template: `
     @if (next(); as next) {
-      <button
-        type="button"
-        class="group row"
-        [class]="tone()"
-        (click)="navigation.navigateForward(next.address)"
-      >
-        <span class="row-text">
-          <strong>{{ next.title }}</strong>
-          <span class="secondary">{{ next.detail }}</span>
-        </span>
+      <button class="group row" [class]="tone()" (click)="opened.emit(next.address)">
+        <app-row-text [heading]="next.heading" [detail]="next.detail" />
       </button>
     }
   `,
@@ -29,31 +21,25 @@ export class UnfinishedWork {
   private readonly workspace = injectWorkspace();
   private readonly records = computed(() => this.workspace.unsent().filter(isUnfinished));
 
-  protected readonly navigation = inject(NavController);
+  readonly opened = output<string>();
+
   protected readonly tone = computed(() =>
     this.records().some(({ status }) => status === 'Rejected') ? 'bad' : 'waiting',
   );
   protected readonly next = computed(() => {
-    const records = this.records();
-    if (records.length > 1) {
-      const title = `${records.length} observations do not count yet`;
-      return { title, detail: tally(records), address: '/my-observations' };
+    const [record, ...others] = this.records();
+    if (!record) return null;
+    if (others.length > 0) {
+      const heading = `${others.length + 1} observations do not count yet`;
+      return { heading, detail: tally(this.records()), address: '/my-observations' };
     }
-    const [only] = records;
-    return (
-      only && { ...nextStep(only), detail: `${only.encounterTypeName} · ${only.observerName}` }
-    );
+    const detail = `${record.encounterTypeName} · ${record.observerName}`;
+    if (record.status === 'FeedbackGiven') {
+      return { heading: 'Write your action plan', detail, address: `/plan/${record.id}` };
+    }
+    // A Draft opens on its detail, since resuming it locks the device.
+    const refusal = isLost(record) ? '1 observation no longer counts' : '1 observation rejected';
+    const heading = record.status === 'Draft' ? 'A draft needs its observer' : refusal;
+    return { heading, detail, address: `/my-observations/${record.id}` };
   });
-}
-
-/** A Draft opens on its detail, since resuming it locks the device. */
-function nextStep(record: DeviceRecord): { title: string; address: string } {
-  if (record.status === 'FeedbackGiven')
-    return { title: 'Write your action plan', address: `/plan/${record.id}` };
-  const address = `/my-observations/${record.id}`;
-  if (record.status === 'Draft') return { title: 'A draft needs its observer', address };
-  return {
-    title: isLost(record) ? '1 observation no longer counts' : '1 observation rejected',
-    address,
-  };
 }

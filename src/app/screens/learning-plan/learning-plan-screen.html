@@ -5,24 +5,19 @@
     <p class="centred">This observation has been deleted</p>
   } @else if (editing) {
     @if (current.serverError; as reason) {
-      <app-rejection-notice appTakesFocus [reason]="reason" />
+      <p appTakesFocus class="notice bad" role="alert">
+        <strong>{{ reason }}</strong> {{ adviceOnRejection(reason) }}
+      </p>
     }
     <p class="secondary">{{ current.rotationName }} · {{ current.encounterTypeName }}</p>
     <h2>Feedback from {{ current.observerName }}</h2>
     <app-feedback-view [feedback]="current" />
 
-    <app-text-field
-      label="Action plan"
-      [control]="form.controls.actionPlan"
-      [limit]="limit"
-      [attempted]="attempted()"
-    />
-    <app-target-date
-      [day]="form.controls.planTargetDate.value"
-      (dayChange)="form.controls.planTargetDate.setValue($event)"
-    />
+    @let controls = form.controls;
+    <app-text-field label="Action plan" [control]="controls.actionPlan" [attempted]="attempted()" />
+    <app-target-date [control]="controls.planTargetDate" />
     <ion-button expand="block" (click)="submit()">Submit</ion-button>
-    <p class="secondary saved">{{ autosave.status() }}</p>
+    <p class="footnote">{{ autosave.status() }}</p>
   } @else {
     <app-submit-confirmation [record]="current" />
   }

@@ -1,31 +1,21 @@
 import { Component, computed, inject, input, OnInit, signal } from '@angular/core';
 import { FormControl, FormGroup } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
-import { awaitsPlan, leavePlan, resume, writePlan } from '../../../rules/status';
-import { PLAN_LIMIT } from '../../../rules/text-limits';
+import { awaitsPlan, leavePlan, PLAN_LIMIT, resume, writePlan } from '../../../rules';
 import { injectWorkspace } from '../../records/workspaces';
 import { Autosave } from '../parts/forms/autosave';
 import { injectFaultFocus } from '../parts/forms/field-fault';
 import { textControl, TextField } from '../parts/forms/text-field';
 import { FeedbackView } from '../parts/observation/feedback-view';
-import { RejectionNotice } from '../parts/observation/rejection-notice';
 import { Page } from '../parts/page/page';
 import { TakesFocus } from '../parts/page/takes-focus';
+import { adviceOnRejection } from '../parts/words';
 import { SubmitConfirmation } from './submit-confirmation';
 import { TargetDate } from './target-date';
 
 @Component({
   selector: 'app-learning-plan',
-  imports: [
-    FeedbackView,
-    IonButton,
-    Page,
-    RejectionNotice,
-    SubmitConfirmation,
-    TakesFocus,
-    TargetDate,
-    TextField,
-  ],
+  imports: [FeedbackView, IonButton, Page, SubmitConfirmation, TakesFocus, TargetDate, TextField],
   providers: [Autosave],
   templateUrl: './learning-plan-screen.html',
 })
@@ -37,7 +27,7 @@ export class LearningPlanScreen implements OnInit {
 
   protected readonly record = computed(() => this.workspace.record(this.id()));
   protected readonly awaitsPlan = awaitsPlan;
-  protected readonly limit = PLAN_LIMIT;
+  protected readonly adviceOnRejection = adviceOnRejection;
   protected readonly autosave = inject(Autosave);
   protected readonly attempted = signal(false);
   protected readonly form = new FormGroup({
@@ -56,10 +46,7 @@ export class LearningPlanScreen implements OnInit {
 
   protected async submit(): Promise<void> {
     this.attempted.set(true);
-    if (this.form.valid) {
-      await this.autosave.track(this.workspace.submit(this.id(), this.form.getRawValue()));
-    } else {
-      this.focusFirstFault();
-    }
+    if (this.form.invalid) return this.focusFirstFault();
+    await this.autosave.track(this.workspace.submit(this.id(), this.form.getRawValue()));
   }
 }

@@ -5,7 +5,7 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import { NavController } from '@ionic/angular/nav-controller';
 import { checkmarkCircle, cloudUploadOutline } from 'ionicons/icons';
 import { timer } from 'rxjs';
-import type { Summary } from '../../../rules/observation';
+import type { Summary } from '../../../rules';
 import { injectWorkspace } from '../../records/workspaces';
 import { TROUBLES } from '../../school/trouble';
 import { TakesFocus } from '../parts/page/takes-focus';
@@ -20,14 +20,7 @@ const USUAL_SEND_MS = 800;
     <div class="centred" role="status" [class]="sent() ? 'good' : 'waiting'">
       <ion-icon aria-hidden="true" [icon]="sent() ? icons.sent : icons.waiting" />
       <h2 appTakesFocus>{{ heading() }}</h2>
-      <p class="secondary">
-        @if (sent()) {
-          It now counts toward {{ record().rotationName }}.
-        } @else {
-          {{ cause() }} Until it is sent, it is only on this device and does not count toward
-          {{ record().rotationName }}.
-        }
-      </p>
+      <p class="secondary">{{ detail() }}</p>
     </div>
     <ion-button expand="block" (click)="navigation.navigateRoot('/home', { replaceUrl: true })"
       >Done</ion-button
@@ -43,13 +36,15 @@ export class SubmitConfirmation {
   protected readonly navigation = inject(NavController);
   protected readonly icons = { sent: checkmarkCircle, waiting: cloudUploadOutline };
   protected readonly sent = computed(() => this.record().status === 'Submitted');
-  protected readonly cause = computed(() => {
-    const trouble = this.trouble();
-    return trouble ? `${TROUBLES[trouble]}.` : '';
-  });
   protected readonly heading = computed(() => {
     if (this.sent()) return 'Observation submitted';
     const delayed = this.trouble() || this.overdue() !== undefined;
     return delayed ? 'Saved, will send when online' : 'Saved, sending…';
+  });
+  protected readonly detail = computed(() => {
+    if (this.sent()) return `It now counts toward ${this.record().rotationName}.`;
+    const trouble = this.trouble();
+    const cause = trouble ? `${TROUBLES[trouble]}. ` : '';
+    return `${cause}Until it is sent, it is only on this device and does not count.`;
   });
 }

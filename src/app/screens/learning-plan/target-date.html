@@ -1,17 +1,9 @@
-@let chosen = day();
+@let chosen = control().value;
 <div class="group">
-  <button
-    #toggle
-    type="button"
-    class="row"
-    [attr.aria-expanded]="unfolded()"
-    (click)="unfolded.set(!unfolded())"
-  >
-    <span class="row-text">
-      <span class="spread">
-        Target date
-        <span [class.secondary]="!chosen">{{ chosen ? formatDay(chosen) : 'Optional' }}</span>
-      </span>
+  <button #toggle class="row" [attr.aria-expanded]="unfolded()" (click)="unfolded.set(!unfolded())">
+    <span class="row-text spread">
+      Target date
+      <span [class.secondary]="!chosen">{{ chosen ? formatDay(chosen) : 'Optional' }}</span>
     </span>
   </button>
   @if (unfolded()) {
@@ -23,11 +15,11 @@
       [multiple]="true"
       [min]="earliest"
       [max]="latest"
-      [value]="selection()"
+      [value]="chosen ? [chosen] : null"
       (ionChange)="pick($event.detail.value)"
     />
   }
   @if (chosen) {
-    <ion-button fill="clear" expand="full" (click)="clear()">Clear date</ion-button>
+    <ion-button fill="clear" expand="full" (click)="clear(); toggle.focus()">Clear date</ion-button>
   }
 </div>

@@ -1,7 +1,8 @@
-import { Component, computed, ElementRef, model, signal, viewChild } from '@angular/core';
+import { Component, input, signal } from '@angular/core';
+import type { FormControl } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonDatetime } from '@ionic/angular/ion-datetime';
-import { dayFromNow, formatDay, isDay } from '../../../rules/days';
+import { dayFromNow, formatDay, isDay } from '../../../rules';
 
 const YEARS_AHEAD = 2;
 
@@ -35,25 +36,21 @@ const YEARS_AHEAD = 2;
   `,
 })
 export class TargetDate {
-  readonly day = model.required<string | null>();
-
-  private readonly toggle = viewChild.required<ElementRef<HTMLElement>>('toggle');
+  readonly control = input.required<FormControl<string | null>>();
 
   protected readonly unfolded = signal(false);
   protected readonly earliest = dayFromNow(0);
   protected readonly latest = dayFromNow(YEARS_AHEAD);
   protected readonly formatDay = formatDay;
-  protected readonly selection = computed(() => [this.day() ?? []].flat());
 
   /** The picker adds the tapped day to its selection, or takes it out if it was there. */
   protected pick(selection?: string | string[] | null): void {
-    const days = [selection ?? []].flat();
-    this.day.set(days.find((day) => day !== this.day() && isDay(day)) ?? null);
+    const added = [selection ?? []].flat().find((day) => day !== this.control().value);
+    this.control().setValue(added && isDay(added) ? added : null);
   }
 
   protected clear(): void {
-    this.day.set(null);
+    this.control().setValue(null);
     this.unfolded.set(false);
-    this.toggle().nativeElement.focus();
   }
 }

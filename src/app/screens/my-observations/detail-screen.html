@@ -4,29 +4,28 @@
     <article tabindex="0" aria-label="Observation">
       <div class="spread">
         <span class="secondary">{{ one.rotationName }}</span>
-        <span class="tag" [class]="looks[one.status].tone">{{ looks[one.status].label }}</span>
+        <span class="tag" [class]="one.status">{{ words.status(one.status) }}</span>
       </div>
       <h2>{{ one.encounterTypeName }}</h2>
-      <div class="facts">
-        <p>
-          Observer: <bdi>{{ one.observerName }}</bdi>
-        </p>
-        <p class="secondary">Observed {{ formatDayAndTime(one.createdAt) }}</p>
+      <p class="facts">
+        Observer: {{ one.observerName }}
+        <span class="secondary">Observed {{ words.formatDayAndTime(one.createdAt) }}</span>
         @if (one.submittedAt; as sent) {
-          <p class="secondary">Sent {{ formatDayAndTime(sent) }}</p>
+          <span class="secondary">Sent {{ words.formatDayAndTime(sent) }}</span>
         }
-      </div>
+      </p>
 
       @if (unfinished()?.serverError; as reason) {
-        <app-rejection-notice [reason]="reason" />
+        <p class="notice bad" role="alert">
+          <strong>{{ reason }}</strong> {{ words.adviceOnRejection(reason) }}
+        </p>
       } @else if (one.status === 'Queued') {
         <p class="notice waiting"><strong>Saved, will send when online</strong></p>
       }
 
       @if (one.status === 'Draft') {
         <p class="notice">
-          A draft's text shows only in Observer Mode. Resume it, then hand the device to the
-          observer.
+          A draft's text shows only in Observer Mode. Resume it, then hand the device over.
         </p>
       } @else if (narrative(); as text) {
         <app-feedback-view [feedback]="text" />
@@ -35,7 +34,7 @@
             <h3>Action plan</h3>
             <p class="written" [textContent]="text.actionPlan.trim()"></p>
             @if (text.planTargetDate; as day) {
-              <p class="secondary">Target date: {{ formatDay(day) }}</p>
+              <p class="secondary">Target date: {{ words.formatDay(day) }}</p>
             }
           </section>
         }
@@ -56,7 +55,7 @@
           {{ record.status === 'Rejected' ? 'Edit action plan' : 'Resume' }}
         </ion-button>
       }
-      <ion-button fill="clear" expand="block" class="bad" (click)="delete(page)">Delete</ion-button>
+      <ion-button fill="clear" class="bad" (click)="delete(page)">Delete</ion-button>
     </footer>
   }
 </app-page>

@@ -3,15 +3,13 @@ import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import { IonButton } from '@ionic/angular/ion-button';
 import { NavController } from '@ionic/angular/nav-controller';
 import { switchAll } from 'rxjs';
-import { formatDay, formatDayAndTime } from '../../../rules/days';
-import { isLost, isUnfinished, resume } from '../../../rules/status';
+import { isLost, isUnfinished, resume } from '../../../rules';
 import { injectWorkspace } from '../../records/workspaces';
 import { Autosave } from '../parts/forms/autosave';
 import { FeedbackView } from '../parts/observation/feedback-view';
-import { STATUS_LOOKS } from '../parts/observation/labels';
-import { RejectionNotice } from '../parts/observation/rejection-notice';
 import { Confirmation } from '../parts/page/confirmation';
 import { Page } from '../parts/page/page';
+import * as words from '../parts/words';
 
 const DELETE = {
   header: 'Delete this observation?',
@@ -22,7 +20,7 @@ const DELETE = {
 
 @Component({
   selector: 'app-observation-detail',
-  imports: [FeedbackView, IonButton, Page, RejectionNotice],
+  imports: [FeedbackView, IonButton, Page],
   providers: [Autosave],
   templateUrl: './detail-screen.html',
 })
@@ -34,9 +32,7 @@ export class DetailScreen {
 
   readonly id = input.required<string>();
 
-  protected readonly looks = STATUS_LOOKS;
-  protected readonly formatDay = formatDay;
-  protected readonly formatDayAndTime = formatDayAndTime;
+  protected readonly words = words;
   protected readonly isLost = isLost;
 
   protected readonly summary = computed(() =>
@@ -51,16 +47,15 @@ export class DetailScreen {
     toObservable(computed(() => this.workspace.textOf(this.id()))).pipe(switchAll()),
   );
 
-  /** Opening a Draft locks it, and the gate takes the app to Observer Mode. */
   protected async resume(): Promise<void> {
-    if (this.summary()?.status !== 'Draft')
-      await this.navigation.navigateForward(['/plan', this.id()]);
-    else await this.autosave.track(this.workspace.change(this.id(), resume));
+    // Opening a Draft locks it, and the gate takes the app to Observer Mode.
+    const isDraft = this.summary()?.status === 'Draft';
+    if (isDraft) await this.autosave.track(this.workspace.change(this.id(), resume));
+    else await this.navigation.navigateForward(['/plan', this.id()]);
   }
 
   protected async delete(page: Page): Promise<void> {
-    const confirmed = await this.confirmation.ask(() => (this.unfinished() ? DELETE : null));
-    if (confirmed && (await this.autosave.track(this.workspace.delete(this.id()))))
-      await page.goBack();
+    if (!(await this.confirmation.ask(() => (this.unfinished() ? DELETE : null)))) return;
+    if (await this.autosave.track(this.workspace.delete(this.id()))) await page.goBack();
   }
 }

@@ -1,55 +1,32 @@
 <app-page heading="My observations" refreshable>
   @if (workspace.observations().length > 0) {
     <div class="filters">
-      <div>
-        <label class="secondary" for="rotation-filter">Rotation</label>
-        <select #rotation id="rotation-filter" (change)="rotationFilter.set(rotation.value)">
-          <option value="">All rotations</option>
-          @for (option of rotations(); track option.id) {
-            <option [value]="option.id" [selected]="option.id === rotationFilter()">
-              {{ option.label }}
-            </option>
-          }
-        </select>
-      </div>
-      <div>
-        <label class="secondary" for="status-filter">Status</label>
-        <select #status id="status-filter" (change)="statusFilter.set(status.value)">
-          <option value="">All statuses</option>
-          @for (option of statuses; track option) {
-            <option [value]="option" [selected]="option === statusFilter()">
-              {{ looks[option].label }}
-            </option>
-          }
-        </select>
-      </div>
+      <select #rotation aria-label="Rotation" (change)="rotationFilter.set(rotation.value)">
+        <option value="">All rotations</option>
+        @for (one of rotations(); track one.id) {
+          <option [value]="one.id" [selected]="one.id === rotationFilter()">{{ one.label }}</option>
+        }
+      </select>
+      <select #status aria-label="Status" (change)="statusFilter.set(status.value)">
+        <option value="">All statuses</option>
+        @for (one of statuses; track one) {
+          <option [value]="one" [selected]="one === statusFilter()">{{ words.status(one) }}</option>
+        }
+      </select>
     </div>
 
     <ul class="group">
       @for (one of matches.shown(); track one.id) {
+        @let detail = one.observerName + ' · ' + one.rotationName;
         <li>
-          <button
-            type="button"
-            class="row"
-            (click)="navigation.navigateForward(['/my-observations', one.id])"
-          >
-            <span
-              class="initials"
-              aria-hidden="true"
-              [attr.data-initials]="initialsOf(one.observerName)"
-            ></span>
-            <span class="row-text">
-              <strong>{{ one.encounterTypeName }}</strong>
-              <span class="secondary"
-                ><bdi>{{ one.observerName }}</bdi> · {{ one.rotationName }}</span
-              >
+          <button class="row" (click)="navigation.navigateForward(['/my-observations', one.id])">
+            <i aria-hidden="true" [attr.data-initials]="words.initials(one.observerName)"></i>
+            <app-row-text [heading]="one.encounterTypeName" [detail]="detail">
               <span class="spread">
                 <span class="secondary">{{ observed(one) }}</span>
-                <span class="tag" [class]="looks[one.status].tone">{{
-                  looks[one.status].label
-                }}</span>
+                <span class="tag" [class]="one.status">{{ words.status(one.status) }}</span>
               </span>
-            </span>
+            </app-row-text>
           </button>
         </li>
       } @empty {
@@ -69,7 +46,7 @@
   }
   @if (!workspace.historyIsLoaded()) {
     <p class="notice" role="status">
-      {{ whyNotLoaded(workspace.trouble(), 'submitted observations') }}
+      {{ words.whyNotLoaded(workspace.trouble(), 'submitted observations') }}
     </p>
   }
 </app-page>

@@ -1,18 +1,16 @@
 import { Component, computed, inject, linkedSignal, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { NavController } from '@ionic/angular/nav-controller';
-import { formatDay, formatDayAndTime, formatSpan } from '../../../rules/days';
-import { STATUSES, Summary } from '../../../rules/observation';
-import { isUnfinished } from '../../../rules/status';
+import { isUnfinished, STATUSES, Summary } from '../../../rules';
 import { injectWorkspace } from '../../records/workspaces';
-import { whyNotLoaded } from '../../school/trouble';
-import { initialsOf, STATUS_LOOKS } from '../parts/observation/labels';
 import { Page } from '../parts/page/page';
 import { Paging } from '../parts/page/paging';
+import { RowText } from '../parts/page/row-text';
+import * as words from '../parts/words';
 
 @Component({
   selector: 'app-my-observations',
-  imports: [IonButton, Page],
+  imports: [IonButton, Page, RowText],
   templateUrl: './list-screen.html',
   styleUrl: './list-screen.css',
 })
@@ -20,50 +18,40 @@ export class ListScreen {
   protected readonly workspace = injectWorkspace();
   protected readonly navigation = inject(NavController);
   protected readonly statuses = STATUSES;
-  protected readonly looks = STATUS_LOOKS;
-  protected readonly initialsOf = initialsOf;
-  protected readonly whyNotLoaded = whyNotLoaded;
+  protected readonly words = words;
 
   /** Also those that have left the roster but still have observations. Namesakes show dates. */
   protected readonly rotations = computed(() => {
-    const blocks = new Map(
-      this.workspace
-        .rotations()
-        ?.map((one) => [one.id, { ...one, when: formatSpan(one) }] as const),
-    );
-    const all = new Map<string, { name: string; when: string }>(blocks);
-    for (const { rotationId, rotationName: name, createdAt } of this.workspace.observations()) {
-      if (!all.has(rotationId)) all.set(rotationId, { name, when: formatDay(createdAt) });
+    const listed = this.workspace.rotations() ?? [];
+    const all = listed.map((one) => ({ id: one.id, name: one.name, when: words.formatSpan(one) }));
+    for (const { rotationId: id, rotationName: name, createdAt } of this.workspace.observations()) {
+      if (!all.some((one) => one.id === id))
+        all.push({ id, name, when: words.formatDay(createdAt) });
     }
-    const isShared = (name: string): boolean =>
-      [...all.values()].filter((one) => one.name === name).length > 1;
-    return [...all].map(([id, { name, when }]) => ({
-      id,
-      label: isShared(name) ? `${name}, ${when}` : name,
-    }));
+    return all.map(({ id, name, when }) => {
+      const hasNamesake = all.some((other) => other.name === name && other.id !== id);
+      return { id, label: hasNamesake ? `${name}, ${when}` : name };
+    });
   });
 
   protected readonly rotationFilter = linkedSignal<{ id: string }[], string>({
     source: this.rotations,
-    computation: (rotations, previous) =>
-      rotations.find(({ id }) => id === previous?.value)?.id ?? '',
+    computation: (all, previous) => all.find(({ id }) => id === previous?.value)?.id ?? '',
   });
   protected readonly statusFilter = signal('');
 
   protected readonly matches = new Paging(
-    computed(() => {
-      const [rotationId, status] = [this.rotationFilter(), this.statusFilter()];
-      return this.workspace
+    () =>
+      this.workspace
         .observations()
-        .filter((one) => !rotationId || one.rotationId === rotationId)
-        .filter((one) => !status || one.status === status)
-        .sort((a, b) => Number(isUnfinished(b)) - Number(isUnfinished(a)));
-    }),
+        .filter(({ rotationId }) => ['', rotationId].includes(this.rotationFilter()))
+        .filter(({ status }) => ['', status].includes(this.statusFilter()))
+        .sort((a, b) => Number(isUnfinished(b)) - Number(isUnfinished(a))),
     () => [this.rotationFilter(), this.statusFilter()],
   );
 
   /** The time tells two unfinished records of one day apart. */
   protected observed(summary: Summary): string {
-    return (isUnfinished(summary) ? formatDayAndTime : formatDay)(summary.createdAt);
+    return (isUnfinished(summary) ? words.formatDayAndTime : words.formatDay)(summary.createdAt);
   }
 }

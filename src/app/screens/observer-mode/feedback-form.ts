@@ -1,24 +1,20 @@
 import { computed, Signal, signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { FormControl, FormGroup } from '@angular/forms';
-import type { DeviceRecord } from '../../../rules/observation';
-import { Domain, DOMAINS } from '../../../rules/roster';
-import { ObserverInput, SURNAME_TRIES } from '../../../rules/status';
-import { COMMENT_LIMIT, FEEDBACK_LIMIT } from '../../../rules/text-limits';
-import { textControl } from '../parts/forms/text-field';
+import * as rules from '../../../rules';
+import { TextControl, textControl } from '../parts/forms/text-field';
 
-type CommentControls = Record<Domain, FormControl<string>>;
+function commentControls(): Record<rules.Domain, TextControl> {
+  const entries = rules.DOMAINS.map((domain) => [domain, textControl(rules.COMMENT_LIMIT)]);
+  return Object.fromEntries(entries) as Record<rules.Domain, TextControl>;
+}
 
 /** The observer's inputs and their faults. The surname is checked but never stored. */
 export class FeedbackForm {
   readonly fields = new FormGroup({
-    wentWell: textControl(FEEDBACK_LIMIT),
-    toImprove: textControl(FEEDBACK_LIMIT),
-    domainComments: new FormGroup(
-      Object.fromEntries(
-        DOMAINS.map((domain) => [domain, textControl(COMMENT_LIMIT)]),
-      ) as CommentControls,
-    ),
+    wentWell: textControl(rules.FEEDBACK_LIMIT),
+    toImprove: textControl(rules.FEEDBACK_LIMIT),
+    domainComments: new FormGroup(commentControls()),
     observerAttested: new FormControl(false, { nonNullable: true }),
   });
   /** Judged only at hand-back. Judged while typing, it would give guesses away uncounted. */
@@ -39,15 +35,15 @@ export class FeedbackForm {
   });
   readonly mismatches = computed(() => this.record()?.surnameMismatches ?? 0);
   readonly triesLeft = computed(() => {
-    const left = SURNAME_TRIES - this.mismatches();
+    const left = rules.SURNAME_TRIES - this.mismatches();
     return left === 1 ? '1 try left.' : `${left} tries left.`;
   });
 
-  constructor(private readonly record: Signal<DeviceRecord | undefined>) {
+  constructor(private readonly record: Signal<rules.DeviceRecord | undefined>) {
     this.surname.valueChanges.subscribe(() => this.missed.set(false));
   }
 
-  input(): ObserverInput {
+  input(): rules.ObserverInput {
     const { domainComments, ...rest } = this.fields.getRawValue();
     const written = Object.entries(domainComments).filter(([, text]) => text !== '');
     return { ...rest, domainComments: Object.fromEntries(written) };

@@ -21,7 +21,3 @@
 #surname-hint {
   margin: -6px 0 8px;
 }
-
-#surname-fault {
-  margin-bottom: 24px;
-}

@@ -1,7 +1,7 @@
 @let draft = record();
 @let needsAnother = draft && needsAnotherObserver(draft);
 <app-page heading="Observer Mode" [hasBack]="false">
-  <ion-button tool slot="end" fill="clear" (click)="cancel()">Cancel</ion-button>
+  <ion-button tool fill="clear" (click)="cancel()">Cancel</ion-button>
 
   @if (needsAnother) {
     <h2 appTakesFocus>Choose a different observer</h2>
@@ -15,8 +15,9 @@
     }
   } @else if (draft) {
     @let controls = form.fields.controls;
+    @let attempted = form.attempted();
     @let learner = workspace.user().displayName;
-    <p class="banner">
+    <p appTakesFocus class="banner">
       Observer: <bdi>{{ draft.observerName }}</bdi> – feedback for <bdi>{{ learner }}</bdi>,
       {{ draft.encounterTypeName }}
     </p>
@@ -24,35 +25,21 @@
       No grade. Type or use keyboard dictation. The learner and the programme office read it.
     </p>
 
-    <app-text-field
-      label="What went well"
-      [control]="controls.wentWell"
-      [limit]="limits.feedback"
-      [attempted]="form.attempted()"
-    />
+    <app-text-field label="What went well" [control]="controls.wentWell" [attempted]="attempted" />
     <app-text-field
       label="What to improve"
       [control]="controls.toImprove"
-      [limit]="limits.feedback"
-      [attempted]="form.attempted()"
+      [attempted]="attempted"
     />
 
-    <button
-      type="button"
-      class="group row"
-      [attr.aria-expanded]="commentsUnfolded()"
-      (click)="commentsUnfolded.set(!commentsUnfolded())"
-    >
+    @let shown = showsComments();
+    <button class="group row" [attr.aria-expanded]="shown" (click)="showsComments.set(!shown)">
       <span class="row-text">Comments by domain (optional)</span>
     </button>
-    @if (commentsUnfolded()) {
+    @if (shown) {
       @for (domain of domains; track domain) {
-        <app-text-field
-          [label]="domainLabels[domain]"
-          [control]="controls.domainComments.controls[domain]"
-          [limit]="limits.comment"
-          [attempted]="form.attempted()"
-        />
+        @let box = controls.domainComments.controls[domain];
+        <app-text-field [label]="words.DOMAINS[domain]" [control]="box" [attempted]="attempted" />
       }
     }
 
@@ -87,17 +74,12 @@
     <p id="surname-fault" class="field-notes fault" role="alert">{{ form.surnameFault() }}</p>
 
     <ion-button expand="block" (click)="handBack()">Hand back to learner</ion-button>
-    <p class="secondary saved">{{ autosave.status() }}</p>
+    <p class="footnote">{{ autosave.status() }}</p>
   }
 
   @if (needsAnother && otherObservers().length > 0) {
     <footer>
-      @let observer = replacement();
-      <ion-button
-        expand="block"
-        [disabled]="!observer"
-        (click)="observer && continueWith(observer)"
-      >
+      <ion-button expand="block" [disabled]="!replacement()" (click)="replaceObserver()">
         Continue with this observer
       </ion-button>
     </footer>

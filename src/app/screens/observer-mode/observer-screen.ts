@@ -1,29 +1,18 @@
-import {
-  Component,
-  computed,
-  DestroyRef,
-  ElementRef,
-  inject,
-  input,
-  OnInit,
-  signal,
-} from '@angular/core';
+import { Component, computed, inject, input, OnDestroy, OnInit, signal } from '@angular/core';
 import { ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonInput } from '@ionic/angular/ion-input';
-import { DOMAINS, Observer } from '../../../rules/roster';
-import * as status from '../../../rules/status';
-import { COMMENT_LIMIT, FEEDBACK_LIMIT } from '../../../rules/text-limits';
+import * as rules from '../../../rules';
 import { setPageIsDark } from '../../device/shell';
 import { injectWorkspace } from '../../records/workspaces';
 import { Autosave } from '../parts/forms/autosave';
 import { FieldFault, injectFaultFocus } from '../parts/forms/field-fault';
 import { TextField } from '../parts/forms/text-field';
-import { DOMAIN_LABELS } from '../parts/observation/labels';
 import { ObserverPicker } from '../parts/observation/observer-picker';
 import { Confirmation } from '../parts/page/confirmation';
 import { Page } from '../parts/page/page';
 import { TakesFocus } from '../parts/page/takes-focus';
+import * as words from '../parts/words';
 import { FeedbackForm } from './feedback-form';
 
 @Component({
@@ -42,10 +31,9 @@ import { FeedbackForm } from './feedback-form';
   templateUrl: './observer-screen.html',
   styleUrl: './observer-screen.css',
 })
-export class ObserverScreen implements OnInit {
+export class ObserverScreen implements OnInit, OnDestroy {
   private readonly confirmation = inject(Confirmation);
   private readonly focusFirstFault = injectFaultFocus();
-  private readonly page = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private handingBack = false;
 
   readonly id = input.required<string>();
@@ -54,29 +42,26 @@ export class ObserverScreen implements OnInit {
   protected readonly autosave = inject(Autosave);
   protected readonly record = computed(() => this.workspace.record(this.id()));
   protected readonly form = new FeedbackForm(this.record);
-  protected readonly commentsUnfolded = signal(false);
-  protected readonly needsAnotherObserver = status.needsAnotherObserver;
-  protected readonly domains = DOMAINS;
-  protected readonly domainLabels = DOMAIN_LABELS;
-  protected readonly limits = { feedback: FEEDBACK_LIMIT, comment: COMMENT_LIMIT };
+  protected readonly showsComments = signal(false);
+  protected readonly needsAnotherObserver = rules.needsAnotherObserver;
+  protected readonly domains = rules.DOMAINS;
+  protected readonly words = words;
 
-  protected readonly replacement = signal<Observer | null>(null);
+  protected readonly replacement = signal<rules.Observer | null>(null);
   protected readonly otherObservers = computed(() => {
     const { rotationId, observerId } = this.record() ?? {};
     const rotation = this.workspace.rotations()?.find(({ id }) => id === rotationId);
     return rotation?.observers.filter(({ id }) => id !== observerId) ?? [];
   });
 
-  constructor() {
+  ngOnInit(): void {
     setPageIsDark(true);
-    inject(DestroyRef).onDestroy(() => setPageIsDark(false));
+    this.autosave.bind(this.form.fields, this.id(), () => [rules.writeFeedback(this.form.input())]);
+    this.showsComments.set(Object.keys(this.form.input().domainComments).length > 0);
   }
 
-  ngOnInit(): void {
-    this.autosave.bind(this.form.fields, this.id(), () => [
-      status.writeFeedback(this.form.input()),
-    ]);
-    this.commentsUnfolded.set(Object.keys(this.form.input().domainComments).length > 0);
+  ngOnDestroy(): void {
+    setPageIsDark(false);
   }
 
   protected async handBack(): Promise<void> {
@@ -84,11 +69,11 @@ export class ObserverScreen implements OnInit {
     this.handingBack = true;
     const { surname, missed, mismatches, attempted, fields } = this.form;
     const mismatchesBefore = mismatches();
-    await this.autosave.save(status.handBack(surname.value, new Date(), !missed()));
+    await this.autosave.save(rules.handBack(surname.value, new Date(), !missed()));
     this.handingBack = false;
     if (mismatches() > mismatchesBefore) missed.set(true);
     attempted.set(true);
-    if (fields.controls.domainComments.invalid) this.commentsUnfolded.set(true);
+    if (fields.controls.domainComments.invalid) this.showsComments.set(true);
     this.focusFirstFault();
   }
 
@@ -97,11 +82,12 @@ export class ObserverScreen implements OnInit {
     if (!(event as KeyboardEvent).isComposing) (event.target as HTMLElement).blur();
   }
 
-  protected async continueWith(observer: Observer): Promise<void> {
+  protected async replaceObserver(): Promise<void> {
+    const observer = this.replacement();
+    if (!observer) return;
     this.form.clearAttestation();
     this.replacement.set(null);
-    await this.autosave.save(status.replaceObserver(observer));
-    this.page.querySelector('h1')?.focus();
+    await this.autosave.save(rules.replaceObserver(observer));
   }
 
   protected async cancel(): Promise<void> {
@@ -111,6 +97,6 @@ export class ObserverScreen implements OnInit {
       decline: 'Keep writing',
       accept: 'Leave',
     }));
-    if (confirmed) await this.autosave.saveAndClose(status.cancelObserverMode);
+    if (confirmed) await this.autosave.saveAndClose(rules.cancelObserverMode);
   }
 }

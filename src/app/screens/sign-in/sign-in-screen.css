@@ -1,11 +1,8 @@
-:host {
-  overflow: auto;
-  background: var(--ground);
-}
-
 main {
   display: grid;
   flex: 1;
+  overflow: auto;
+  background: var(--ground);
   grid-template: 1fr auto / minmax(0, 420px);
   justify-content: center;
   padding: var(--ion-safe-area-top, 0) 16px 0;
@@ -14,6 +11,7 @@ main {
 .centred {
   align-self: center;
   padding-block: 24px;
+  line-height: 1.4;
 }
 
 /* Stays in view when large text makes the page scroll. */
@@ -28,12 +26,6 @@ h1 {
   margin: 8px 0 0;
   font-size: min(2rem, 15vw);
   font-weight: 700;
-}
-
-.centred p {
-  color: var(--muted);
-  font-size: 1.0625rem;
-  line-height: 1.4;
 }
 
 @media (min-width: 700px) {

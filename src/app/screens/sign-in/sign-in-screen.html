@@ -2,7 +2,7 @@
   <div class="centred">
     <img src="icon.svg" alt="" width="88" height="88" />
     <h1>Clinical Feedback</h1>
-    <p>
+    <p class="secondary">
       Ask a clinician to watch you with a patient, hand them your phone, and keep what they say.
     </p>
   </div>

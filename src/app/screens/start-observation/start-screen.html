@@ -7,20 +7,14 @@
     <ul class="group">
       @for (rotation of rotations(); track rotation.id) {
         <li>
-          <button type="button" class="row" (click)="rotationId.set(rotation.id)">
-            <span class="row-text">
-              <strong>{{ rotation.name }}</strong>
-              <span class="secondary">{{ formatSpan(rotation) }}</span>
-            </span>
+          <button class="row" (click)="rotationId.set(rotation.id)">
+            <app-row-text [heading]="rotation.name" [detail]="words.formatSpan(rotation)" />
           </button>
         </li>
       } @empty {
+        @let missing = words.whyNotLoaded(workspace.trouble(), 'rotations');
         <li class="centred">
-          {{
-            rotations()
-              ? 'No active rotations; contact the programme office'
-              : whyNotLoaded(workspace.trouble(), 'rotations')
-          }}
+          {{ rotations() ? 'No active rotations; contact the programme office' : missing }}
         </li>
       }
     </ul>
@@ -30,11 +24,8 @@
     <ul class="group">
       @for (type of picked.encounterTypes; track type.id) {
         <li>
-          <button type="button" class="row" (click)="encounterTypeId.set(type.id)">
-            <span class="row-text">
-              <strong>{{ type.name }}</strong>
-              <span class="secondary">{{ domains[type.domain] }}</span>
-            </span>
+          <button class="row" (click)="encounterTypeId.set(type.id)">
+            <app-row-text [heading]="type.name" [detail]="words.DOMAINS[type.domain]" />
           </button>
         </li>
       } @empty {

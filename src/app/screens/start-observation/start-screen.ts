@@ -1,19 +1,17 @@
 import { Component, computed, inject, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
-import { formatSpan } from '../../../rules/days';
-import type { Observer } from '../../../rules/roster';
-import { startDraft } from '../../../rules/status';
+import { Observer, startDraft } from '../../../rules';
 import { injectWorkspace } from '../../records/workspaces';
-import { whyNotLoaded } from '../../school/trouble';
 import { Autosave } from '../parts/forms/autosave';
-import { DOMAIN_LABELS } from '../parts/observation/labels';
 import { ObserverPicker } from '../parts/observation/observer-picker';
 import { Page } from '../parts/page/page';
+import { RowText } from '../parts/page/row-text';
 import { TakesFocus } from '../parts/page/takes-focus';
+import * as words from '../parts/words';
 
 @Component({
   selector: 'app-start-observation',
-  imports: [IonButton, ObserverPicker, Page, TakesFocus],
+  imports: [IonButton, ObserverPicker, Page, RowText, TakesFocus],
   providers: [Autosave],
   templateUrl: './start-screen.html',
 })
@@ -22,9 +20,7 @@ export class StartScreen {
   private readonly draftId = crypto.randomUUID();
 
   protected readonly workspace = injectWorkspace();
-  protected readonly domains = DOMAIN_LABELS;
-  protected readonly formatSpan = formatSpan;
-  protected readonly whyNotLoaded = whyNotLoaded;
+  protected readonly words = words;
 
   protected readonly rotationId = signal<string | null>(null);
   protected readonly encounterTypeId = signal<string | null>(null);

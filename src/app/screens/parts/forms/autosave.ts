@@ -1,15 +1,10 @@
 import { computed, DestroyRef, inject, Injectable, signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import type { AbstractControl } from '@angular/forms';
-import type { Change } from '../../../../rules/status';
-import { isStorageFull } from '../../../device/storage';
+import type { Change } from '../../../../rules';
 import { injectWorkspace } from '../../../records/workspaces';
+import { troubleOf, TROUBLES } from '../../../school/trouble';
 import { Confirmation } from '../page/confirmation';
-
-interface SaveFailure {
-  readonly cause: string;
-  readonly advice: string;
-}
 
 /** A screen's writes. The screen provides it, and its page shows a failure. */
 @Injectable()
@@ -17,15 +12,22 @@ export class Autosave {
   private readonly workspace = injectWorkspace();
   private readonly confirmation = inject(Confirmation);
   private readonly destroyed = inject(DestroyRef);
-  private readonly lastFailure = signal<SaveFailure | null>(null);
-  private readonly saved = signal(false);
+  /** How the latest write ended. Null until one has, and while one follows a success. */
+  private readonly outcome = signal<'saved' | { error: unknown } | null>(null);
   private latest: Promise<void> | null = null;
   private id = '';
   private edits = (): Change[] => [];
 
-  readonly failure = this.lastFailure.asReadonly();
-  /** Says "Saved" only when the latest write has succeeded. */
-  readonly status = computed(() => (this.saved() ? 'Saved on this device' : ''));
+  readonly status = computed(() => (this.outcome() === 'saved' ? 'Saved on this device' : ''));
+  /** The error is shown and not logged, since it can quote the text. */
+  readonly failure = computed(() => {
+    const outcome = this.outcome();
+    if (!outcome || outcome === 'saved') return null;
+    const trouble = troubleOf(outcome.error);
+    const remedy = trouble === 'full' ? 'Free some space' : String(outcome.error);
+    const advice = `${remedy}. Keep this screen open, and try again.`;
+    return { cause: TROUBLES[trouble].toLowerCase(), advice };
+  });
 
   /** Fills a form from a stored record, follows other tabs' writes to it, and saves each edit. */
   bind(form: AbstractControl, id: string, edits: () => Change[]): void {
@@ -68,26 +70,9 @@ export class Autosave {
   /** Resolves to whether the write succeeded. */
   async track(write: Promise<void>): Promise<boolean> {
     this.latest = write;
-    this.saved.set(false);
-    const failure = await write.then(() => null, describeFailure);
-    if (this.latest === write) {
-      this.lastFailure.set(failure);
-      this.saved.set(!failure);
-    }
-    return !failure;
+    if (this.outcome() === 'saved') this.outcome.set(null);
+    const outcome = await write.then(() => 'saved' as const).catch((error: unknown) => ({ error }));
+    if (this.latest === write) this.outcome.set(outcome);
+    return outcome === 'saved';
   }
-}
-
-/** The error is shown and not logged, since it can quote the text. */
-function describeFailure(error: unknown): SaveFailure {
-  const keepOpen = 'Keep this screen open';
-  return isStorageFull(error)
-    ? {
-        cause: "this device's storage is full",
-        advice: `${keepOpen}, free some space, then try again.`,
-      }
-    : {
-        cause: "this device's storage failed",
-        advice: `${keepOpen} and try again. (${String(error)})`,
-      };
 }

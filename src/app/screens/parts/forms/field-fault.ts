@@ -31,7 +31,8 @@ export function injectFaultFocus(): () => void {
     const field = page.querySelector<HTMLElement>('.faulty');
     if (!field) return;
     controlOf(field).focus({ preventScroll: true });
-    field.scrollIntoView({ block: 'center' });
+    // The fault is written below its field, which may be taller than the screen.
+    field.nextElementSibling?.scrollIntoView({ block: 'center' });
   };
   // A field that has just unfolded cannot take the focus until Ionic shows it, a frame later.
   return () => void afterNextRender(() => requestAnimationFrame(focus), { injector });

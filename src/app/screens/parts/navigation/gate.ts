@@ -3,7 +3,7 @@ import { toSignal } from '@angular/core/rxjs-interop';
 import { Router, UrlTree } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 import { map } from 'rxjs';
-import { awaitsPlan } from '../../../../rules/status';
+import { awaitsPlan } from '../../../../rules';
 import { Workspaces } from '../../../records/workspaces';
 import { Session } from '../../../school/session';
 

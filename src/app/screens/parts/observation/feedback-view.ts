@@ -1,7 +1,6 @@
 import { Component, computed, input } from '@angular/core';
-import type { Feedback } from '../../../../rules/observation';
-import { DOMAINS } from '../../../../rules/roster';
-import { DOMAIN_LABELS } from './labels';
+import { DOMAINS, Feedback } from '../../../../rules';
+import * as words from '../words';
 
 @Component({
   selector: 'app-feedback-view',
@@ -9,7 +8,7 @@ import { DOMAIN_LABELS } from './labels';
     @for (part of parts(); track part.label) {
       <section class="note" [class]="part.tone">
         <h3>{{ part.label }}</h3>
-        <p class="written" [textContent]="part.text"></p>
+        <p class="written" [textContent]="part.text?.trim()"></p>
       </section>
     }
   `,
@@ -20,13 +19,9 @@ export class FeedbackView {
   protected readonly parts = computed(() => {
     const { wentWell, toImprove, domainComments } = this.feedback();
     return [
-      { label: 'What went well', tone: 'good', text: wentWell.trim() },
-      { label: 'What to improve', tone: 'waiting', text: toImprove.trim() },
-      ...DOMAINS.map((domain) => ({
-        label: DOMAIN_LABELS[domain],
-        tone: '',
-        text: domainComments[domain]?.trim(),
-      })),
-    ].filter(({ text }) => text);
+      { label: 'What went well', text: wentWell, tone: 'good' },
+      { label: 'What to improve', text: toImprove, tone: 'waiting' },
+      ...DOMAINS.map((key) => ({ label: words.DOMAINS[key], text: domainComments[key], tone: '' })),
+    ].filter(({ text }) => text?.trim());
   });
 }

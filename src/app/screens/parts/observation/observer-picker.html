@@ -15,18 +15,10 @@
   } @else {
     <div class="group" role="radiogroup" aria-label="Observer">
       @for (observer of matches.shown(); track observer.id) {
+        @let role = words.ROLES[observer.role] + (recent().includes(observer) ? ' · Recent' : '');
         <label class="row">
-          <span
-            class="initials"
-            aria-hidden="true"
-            [attr.data-initials]="initialsOf(observer.fullName)"
-          ></span>
-          <span class="row-text">
-            {{ observer.fullName }}
-            <span class="secondary"
-              >{{ roles[observer.role] }}{{ recent().includes(observer) ? ' · Recent' : '' }}</span
-            >
-          </span>
+          <i aria-hidden="true" [attr.data-initials]="words.initials(observer.fullName)"></i>
+          <app-row-text [heading]="observer.fullName" [detail]="role" />
           <input
             type="radio"
             name="observer"

@@ -1,17 +1,17 @@
 import { Component, computed, input, model, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonSearchbar } from '@ionic/angular/ion-searchbar';
-import { nameSearch } from '../../../../rules/name-search';
-import type { Observer } from '../../../../rules/roster';
+import { nameSearch, Observer } from '../../../../rules';
 import { injectWorkspace } from '../../../records/workspaces';
 import { Paging } from '../page/paging';
-import { initialsOf, ROLE_LABELS } from './labels';
+import { RowText } from '../page/row-text';
+import * as words from '../words';
 
 const RECENT_COUNT = 5;
 
 @Component({
   selector: 'app-observer-picker',
-  imports: [IonButton, IonSearchbar],
+  imports: [IonButton, IonSearchbar, RowText],
   templateUrl: './observer-picker.html',
 })
 export class ObserverPicker {
@@ -29,11 +29,10 @@ export class ObserverPicker {
   /** Built when the search box takes the focus, so that neither the list nor a keystroke waits. */
   protected readonly search = computed(() => nameSearch(this.ordered(), (one) => one.fullName));
 
-  protected readonly roles = ROLE_LABELS;
-  protected readonly initialsOf = initialsOf;
+  protected readonly words = words;
   protected readonly query = signal('');
   protected readonly matches = new Paging(
-    computed(() => (this.query() ? this.search()(this.query()) : this.ordered())),
+    () => (this.query() ? this.search()(this.query()) : this.ordered()),
     this.query,
   );
 

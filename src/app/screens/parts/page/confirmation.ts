@@ -1,13 +1,4 @@
-import {
-  afterRenderEffect,
-  Component,
-  computed,
-  ElementRef,
-  inject,
-  Injectable,
-  signal,
-  viewChild,
-} from '@angular/core';
+import { computed, inject, Injectable, signal } from '@angular/core';
 import { NavigationStart, Router } from '@angular/router';
 
 export interface Question {
@@ -41,40 +32,5 @@ export class Confirmation {
   answer(yes: boolean): void {
     this.asked()?.tell(yes);
     this.asked.set(null);
-  }
-}
-
-@Component({
-  selector: 'app-confirmation',
-  template: `
-    @let asked = confirmation.question();
-    <dialog
-      #dialog
-      role="alertdialog"
-      aria-labelledby="question"
-      aria-describedby="stakes"
-      (close)="dialog.open || confirmation.answer(false)"
-    >
-      <h2 id="question">{{ asked?.header }}</h2>
-      <p id="stakes" aria-live="polite">{{ asked?.message }}</p>
-      <button type="button" class="safe" (click)="confirmation.answer(false)">
-        {{ asked?.decline }}
-      </button>
-      <button type="button" (click)="confirmation.answer(true)">{{ asked?.accept }}</button>
-    </dialog>
-  `,
-  styleUrl: './confirmation.css',
-})
-export class ConfirmationDialog {
-  private readonly dialog = viewChild.required<ElementRef<HTMLDialogElement>>('dialog');
-
-  protected readonly confirmation = inject(Confirmation);
-
-  constructor() {
-    afterRenderEffect(() => {
-      const dialog = this.dialog().nativeElement;
-      if (!this.confirmation.question()) dialog.close();
-      else if (!dialog.open) dialog.showModal();
-    });
   }
 }

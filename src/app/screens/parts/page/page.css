@@ -1,18 +1,22 @@
-ion-toolbar {
-  --min-height: 52px;
-  --border-width: 0 0 1px;
-  --padding-start: calc(var(--gutter) - 16px);
-  --padding-end: calc(var(--gutter) - 12px);
+header {
+  display: flex;
+  align-items: center;
+  min-height: calc(56px + var(--ion-safe-area-top, 0px));
+  padding-top: var(--ion-safe-area-top, 0);
+  padding-inline: calc(var(--gutter-start) - 16px) calc(var(--gutter-end) - 10px);
+  border-bottom: 1px solid var(--line);
+  background: var(--ground);
 }
 
 /* The bar's text grows only as far as the platform's own bars let it. */
 hgroup {
-  padding: 6px 0;
+  flex: 1;
+  min-width: 0;
   font-size: min(1.1875rem, 24px, 6vw);
 }
 
 hgroup:first-child {
-  padding-inline-start: 16px;
+  padding: 6px 0 6px 16px;
 }
 
 h1 {
@@ -22,11 +26,9 @@ h1 {
 }
 
 hgroup p {
-  overflow: hidden;
   color: var(--muted);
   font-size: 0.8em;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  overflow-wrap: anywhere;
 }
 
 ion-icon {
@@ -37,7 +39,7 @@ ion-icon {
   opacity: 0.45;
 }
 
-ion-header .notice {
+.notice {
   max-height: 30vh;
   margin: 0;
   overflow: auto;

@@ -1,41 +1,34 @@
-<ion-header class="ion-no-border">
-  <ion-toolbar>
-    @if (hasBack()) {
-      <ion-button slot="start" fill="clear" aria-label="Back" (click)="goBack()">
-        <ion-icon slot="icon-only" aria-hidden="true" [icon]="icons.back" />
-      </ion-button>
-    }
-    <hgroup>
-      <h1 tabindex="-1">{{ heading() }}</h1>
-      <p>{{ subheading() }}</p>
-    </hgroup>
-    <ng-content select="[tool]" />
-    @if (refreshable()) {
-      <!-- Pulling has no keyboard path, and this is it. -->
-      <ion-button slot="end" fill="clear" aria-label="Refresh" (click)="workspace.refresh()">
-        <ion-icon
-          slot="icon-only"
-          aria-hidden="true"
-          [icon]="icons.refresh"
-          [class.busy]="workspace.refreshing()"
-        />
-      </ion-button>
-    }
-  </ion-toolbar>
-  <div role="alert">
-    @if (autosave?.failure(); as failure) {
-      <p class="notice bad">
-        <strong>Not saved: {{ failure.cause }}</strong> {{ failure.advice }}
-      </p>
-    }
-  </div>
-</ion-header>
+<header>
+  @if (hasBack()) {
+    <ion-button fill="clear" aria-label="Back" (click)="goBack()">
+      <ion-icon aria-hidden="true" [icon]="icons.back" />
+    </ion-button>
+  }
+  <hgroup>
+    <h1 tabindex="-1">{{ heading() }}</h1>
+    <p>{{ subheading() }}</p>
+  </hgroup>
+  <ng-content select="[tool]" />
+  @if (refreshable()) {
+    <!-- Pulling has no keyboard path, and this is it. -->
+    <ion-button fill="clear" aria-label="Refresh" (click)="workspace.refresh()">
+      <ion-icon aria-hidden="true" [icon]="icons.refresh" [class.busy]="workspace.refreshing()" />
+    </ion-button>
+  }
+</header>
+<div role="alert">
+  @if (autosave?.failure(); as failure) {
+    <p class="notice bad">
+      <strong>Not saved: {{ failure.cause }}</strong> {{ failure.advice }}
+    </p>
+  }
+</div>
 
 <ion-content>
   @if (refreshable()) {
-    <ion-refresher #refresher slot="fixed" (ionRefresh)="pull(refresher)"
-      ><ion-refresher-content
-    /></ion-refresher>
+    <ion-refresher #refresher slot="fixed" (ionRefresh)="pull(refresher)">
+      <ion-refresher-content />
+    </ion-refresher>
     <app-device-notices />
   }
   <ng-content />

@@ -1,11 +1,9 @@
 import { booleanAttribute, Component, DestroyRef, ElementRef, inject, input } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
-import { IonHeader } from '@ionic/angular/ion-header';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonRefresher } from '@ionic/angular/ion-refresher';
 import { IonRefresherContent } from '@ionic/angular/ion-refresher-content';
-import { IonToolbar } from '@ionic/angular/ion-toolbar';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Platform } from '@ionic/angular/platform';
 import { chevronBack, refreshOutline } from 'ionicons/icons';
@@ -16,16 +14,7 @@ import { DeviceNotices } from './device-notices';
 /** The frame of each signed-in screen. It takes a `[tool]` for its bar and a `footer`. */
 @Component({
   selector: 'app-page',
-  imports: [
-    DeviceNotices,
-    IonButton,
-    IonContent,
-    IonHeader,
-    IonIcon,
-    IonRefresher,
-    IonRefresherContent,
-    IonToolbar,
-  ],
+  imports: [DeviceNotices, IonButton, IonContent, IonIcon, IonRefresher, IonRefresherContent],
   templateUrl: './page.html',
   styleUrl: './page.css',
   host: { class: 'ion-page' },

@@ -1,9 +1,10 @@
-import { computed, linkedSignal, Signal } from '@angular/core';
+import { computed, linkedSignal } from '@angular/core';
 
 const PAGE_SIZE = 15;
 
 /** The first part of a long list, so that drawing it costs the same however long it grows. */
 export class Paging<T> {
+  private readonly items = computed(() => this.list());
   private readonly limit = linkedSignal({
     source: () => this.filter(),
     computation: () => PAGE_SIZE,
@@ -14,7 +15,7 @@ export class Paging<T> {
 
   /** A change of `filter` goes back to the first page. */
   constructor(
-    private readonly items: Signal<readonly T[]>,
+    private readonly list: () => readonly T[],
     private readonly filter: () => unknown,
   ) {}
 

@@ -1,4 +1,4 @@
-dialog {
+:host {
   width: 21rem;
   padding: 20px 20px 12px;
   border: 0;
@@ -9,7 +9,7 @@ dialog {
   overflow-wrap: anywhere;
 }
 
-dialog::backdrop {
+:host::backdrop {
   background: #000a;
 }
 

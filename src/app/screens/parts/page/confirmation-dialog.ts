@@ -1,0 +1,28 @@
+import { afterRenderEffect, Component, ElementRef, inject } from '@angular/core';
+import { Confirmation } from './confirmation';
+
+@Component({
+  selector: 'dialog[appConfirmation]',
+  template: `
+    @let asked = confirmation.question();
+    <h2 id="question">{{ asked?.header }}</h2>
+    <p id="stakes" aria-live="polite">{{ asked?.message }}</p>
+    <button class="safe" (click)="confirmation.answer(false)">{{ asked?.decline }}</button>
+    <button (click)="confirmation.answer(true)">{{ asked?.accept }}</button>
+  `,
+  styleUrl: './confirmation-dialog.css',
+  host: { role: 'alertdialog', 'aria-labelledby': 'question', 'aria-describedby': 'stakes' },
+})
+export class ConfirmationDialog {
+  protected readonly confirmation = inject(Confirmation);
+
+  constructor() {
+    const dialog = inject<ElementRef<HTMLDialogElement>>(ElementRef).nativeElement;
+    // Escape closes it too. The event is late, and by then the next question may be open.
+    dialog.onclose = () => dialog.open || this.confirmation.answer(false);
+    afterRenderEffect(() => {
+      if (!this.confirmation.question()) dialog.close();
+      else if (!dialog.open) dialog.showModal();
+    });
+  }
+}
