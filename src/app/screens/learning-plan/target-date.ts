@@ -23,6 +23,10 @@ const YEARS_AHEAD = 2;
       min-width: var(--day);
       height: var(--day);
     }
+    ion-datetime::part(calendar-day active) {
+      background: var(--accent);
+      color: var(--on-accent);
+    }
     ion-datetime::part(navigation-button) {
       min-width: 44px;
       min-height: 44px;

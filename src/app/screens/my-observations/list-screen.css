@@ -9,10 +9,17 @@ select {
   flex: 1 1 8.5rem;
   width: 8.5rem;
   height: max(44px, 2.4em);
-  padding: 0 8px;
-  border: 1px solid var(--field-line);
+  /* A clear border, since padding does not move the browser's arrow. */
+  border: 6px solid transparent;
+  box-shadow: 0 0 0 1px var(--field-line);
   border-radius: 12px;
   background: var(--surface);
   color: inherit;
   text-overflow: ellipsis;
+}
+
+@media (max-width: 22em) {
+  [data-initials] {
+    display: none;
+  }
 }
