@@ -12,24 +12,17 @@ export async function joinScripts(folder) {
   const { outputs } = JSON.parse(readFileSync(stats, 'utf8'));
   const scripts = Object.keys(outputs).filter((name) => name.endsWith('.js'));
   const main = scripts.find((name) => name.startsWith('main-'));
-  const groupFrom = (name, source) => ({
-    name,
-    test: (path) => source.test(outputs[basename(path)]?.entryPoint ?? ''),
-  });
+  const isEager = (path) => /main\.ts$|node_modules\//.test(outputs[basename(path)]?.entryPoint);
 
   const { output } = await build({
     input: resolve(folder, main),
     output: {
       dir: folder,
-      codeSplitting: {
-        groups: [
-          groupFrom('sign-in', /main\.ts$|node_modules\//),
-          groupFrom('home', /learner\.routes\.ts$/),
-        ],
-      },
+      codeSplitting: { groups: [{ name: 'main', test: isEager }] },
       entryFileNames: 'main-[hash].js',
       chunkFileNames: 'chunk-[hash].js',
-      minify: { compress: false, mangle: false },
+      // Angular has compressed the code. Only its names can be shortened again.
+      minify: { mangle: true, compress: false },
     },
   });
   for (const path of [stats, ...scripts.map((name) => join(folder, name))]) rmSync(path);

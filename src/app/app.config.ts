@@ -10,10 +10,11 @@ import {
 } from '@angular/router';
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { provideIonicAngular } from '@ionic/angular/provide';
-import { offerToLoadAgain, routes } from './app.routes';
+import { routes } from './app.routes';
 import { keepOfflineCopy } from './school/offline-copy';
 import { provideSchoolHttp } from './school/school-http';
 import { Session } from './school/session';
+import { offerToLoadAgain } from './screens/later-screens';
 
 export const appConfig: ApplicationConfig = {
   providers: [

@@ -1,8 +1,11 @@
 import { inject } from '@angular/core';
-import { CanActivateFn, NavigationError, Router, Routes } from '@angular/router';
+import { CanActivateFn, RedirectFunction, Router, Routes } from '@angular/router';
+import { Workspaces } from './records/workspaces';
 import { Session } from './school/session';
+import { HomeScreen } from './screens/home/home-screen';
+import { loadLaterScreens } from './screens/later-screens';
 import { asOnlyPage } from './screens/parts/navigation/as-only-page';
-import { Confirmation } from './screens/parts/page/confirmation';
+import { Gate } from './screens/parts/navigation/gate';
 import { SignInScreen } from './screens/sign-in/sign-in-screen';
 
 const signedOut: CanActivateFn = async () => {
@@ -12,25 +15,27 @@ const signedOut: CanActivateFn = async () => {
   return true;
 };
 
+const throughGate: CanActivateFn = (_route, { url }) => inject(Gate).admit(url);
+
+/** An app that was killed in the middle of a plan reopens on it. */
+const launch: RedirectFunction = async () => {
+  const workspaces = inject(Workspaces);
+  await workspaces.open();
+  const planId = workspaces.current()?.openPlanId();
+  return planId ? `/plan/${planId}` : '/home';
+};
+
 export const routes: Routes = [
   { path: 'sign-in', component: SignInScreen, canActivate: [signedOut, asOnlyPage] },
   {
     path: '',
     canMatch: [(): boolean => inject(Session).account() !== null],
-    loadChildren: () => import('./screens/learner.routes').then((file) => file.learnerRoutes),
+    canActivateChild: [throughGate],
+    children: [
+      { path: '', pathMatch: 'full', redirectTo: launch },
+      { path: 'home', component: HomeScreen },
+      { path: '', loadChildren: loadLaterScreens },
+    ],
   },
   { path: '**', redirectTo: 'sign-in' },
 ];
-
-export async function offerToLoadAgain({ url }: NavigationError): Promise<void> {
-  const router = inject(Router);
-  const again = await inject(Confirmation).ask(() => ({
-    header: 'This screen could not load',
-    message: 'Check your connection. Your work is kept on this device.',
-    decline: 'Back to Home',
-    accept: 'Try again',
-  }));
-  // Some browsers never fetch a failed script twice for one page.
-  if (again && navigator.onLine) location.assign(url);
-  else await router.navigateByUrl(again ? url : '/home');
-}
