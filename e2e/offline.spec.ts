@@ -54,11 +54,21 @@ async function relaunchOffline(phone, wifi) {
   await phone.killAndRelaunch();
 }
 
+async function failsAgainOn(phone, button) {
+  await expect(phone.dialog).toContainText(CANNOT_LOAD);
+  const failure = phone.page.waitForEvent('pageerror', ({ message }) =>
+    FAILED_IMPORT.test(message),
+  );
+  await phone.tap(button);
+  await failure;
+  await expect(phone.dialog).toContainText(CANNOT_LOAD);
+}
+
 async function useEveryScreen(phone) {
   await phone.handOver({ type: 'Arterial blood gas' });
   await phone.cancelObserverMode();
   await phone.getObserved();
-  await phone.page.getByRole('button', { name: 'Target date' }).click();
+  await phone.press(phone.page.getByRole('button', { name: 'Target date' }));
   await expect(phone.page.locator('ion-datetime.datetime-ready')).toBeVisible();
   await phone.submitPlan();
   await phone.done();
@@ -166,10 +176,7 @@ test('trying again in airplane mode keeps the page', async ({ phone, page, wifi 
   await phone.airplaneMode(true);
   await phone.tap('Start observation');
   await page.evaluate(() => (window.samePage = true));
-  const failure = page.waitForEvent('requestfailed', (request) => request.url().endsWith('.js'));
-  await phone.tap('Try again');
-  await failure;
-  await expect(phone.dialog).toContainText(CANNOT_LOAD);
+  await failsAgainOn(phone, 'Try again');
   expect(await page.evaluate(() => window.samePage)).toBe(true);
 });
 
@@ -184,11 +191,7 @@ test('a locked Observer Mode whose code cannot load says so, and shows nothing e
   wifi.on(laterScreens(), drop);
   await emptyBrowserCache(page);
   await phone.killAndRelaunch();
-  await expect(phone.dialog).toContainText(CANNOT_LOAD);
-  const failures = wifi.requests(laterScreens()).length;
-  await phone.tap('Back to Home');
-  await expect.poll(() => wifi.requests(laterScreens()).length).toBeGreaterThan(failures);
-  await expect(phone.dialog).toContainText(CANNOT_LOAD);
+  await failsAgainOn(phone, 'Back to Home');
   await expect(phone.text('Your progress')).toHaveCount(0);
   wifi.mend();
   await phone.tap('Try again');
