@@ -9,7 +9,7 @@ export function keepOfflineCopy(): void {
   const app = inject(ApplicationRef);
   const http = inject(HttpClient);
   defer(() => app.whenStable().then(() => copyThroughWorker(http, navigator.serviceWorker)))
-    .pipe(timeout(60_000), retry({ delay: (_, tries) => timer(Math.min(tries, 30) * 1000) }))
+    .pipe(timeout(60_000), retry({ delay: (_, tries) => timer(Math.min(2 ** tries, 30) * 1000) }))
     .subscribe();
 }
 
