@@ -1,31 +1,29 @@
-import moment from 'moment';
+// Home shows dates, so these do without moment and Intl, each of which slows the app's start.
 import type { Rotation } from './roster';
 
-const DAY = 'YYYY-MM-DD';
+const MONTHS = `January February March April May June July
+  August September October November December`.split(/\s+/);
 
-export function isDay(text: string): boolean {
-  return moment.utc(text, DAY, true).isValid();
-}
+const twoDigits = (number: number): string => String(number).padStart(2, '0');
 
-/** The device's date, some years ahead. */
-export function dayFromNow(years: number): string {
-  return moment().add(years, 'years').format(DAY);
+/** The device's date. */
+export function today(): string {
+  const now = new Date();
+  return `${now.getFullYear()}-${twoDigits(now.getMonth() + 1)}-${twoDigits(now.getDate())}`;
 }
 
 /** A day reads the same in every time zone. An instant reads as the device's date at the time. */
-export function formatDay(dayOrInstant: string): string {
-  return moment(dayOrInstant).format('D MMMM YYYY');
+export function formatDay(dayOrInstant: string, monthLetters?: number): string {
+  const date = new Date(dayOrInstant.length > 10 ? dayOrInstant : `${dayOrInstant}T12:00`);
+  const month = MONTHS[date.getMonth()]?.slice(0, monthLetters);
+  return `${date.getDate()} ${month} ${date.getFullYear()}`;
 }
 
 export function formatDayAndTime(instant: string): string {
-  return moment(instant).format('D MMMM YYYY, HH:mm');
+  return `${formatDay(instant)}, ${new Date(instant).toTimeString().slice(0, 5)}`;
 }
 
-export function formatSpan({
-  startDate,
-  endDate,
-}: Pick<Rotation, `${'start' | 'end'}Date`>): string {
-  const [start, end] = [moment(startDate), moment(endDate)];
-  const from = start.format(start.isSame(end, 'year') ? 'D MMM' : 'D MMM YYYY');
-  return `${from} – ${end.format('D MMM YYYY')}`;
+export function formatSpan({ startDate, endDate }: Rotation): string {
+  const end = formatDay(endDate, 3);
+  return `${formatDay(startDate, 3).replace(end.slice(-5), '')} – ${end}`;
 }

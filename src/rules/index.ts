@@ -1,4 +1,4 @@
-// Sign-in's code imports single files instead, to keep moment and the rest off the first screen.
+// Leaves out submission.ts and valid-day.ts, which would bring moment to the first screen.
 export * from './days';
 export * from './name-search';
 export * from './names';
@@ -7,5 +7,4 @@ export * from './progress';
 export * from './refusals';
 export * from './roster';
 export * from './status';
-export * from './submission';
 export * from './text-limits';

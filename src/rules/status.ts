@@ -3,7 +3,7 @@ import { surnameMatches } from './names';
 import type { Copy, DeviceRecord, Feedback, Observation, Plan, Summary } from './observation';
 import { LOST } from './refusals';
 import type { EncounterType, Observer, Rotation } from './roster';
-import { CompleteFeedback, Submission } from './submission';
+import { ActionPlan, CompleteFeedback } from './text-limits';
 
 /**
  * A step in a record's life. One that does not apply returns the record itself, which is how a
@@ -134,7 +134,7 @@ export function writePlan(plan: Partial<Plan>): Change {
 }
 
 export const queue: Change = when(
-  (record) => awaitsPlan(record) && v.is(Submission.entries.actionPlan, record.actionPlan),
+  (record) => awaitsPlan(record) && v.is(ActionPlan, record.actionPlan),
   { status: 'Queued', serverError: null, open: undefined },
 );
 

@@ -1,3 +1,6 @@
+import * as v from 'valibot';
+import { DOMAINS } from './roster';
+
 export interface TextLimit {
   readonly min: number;
   readonly max: number;
@@ -18,3 +21,29 @@ export function lengthFault(text: string, { min, max }: TextLimit): string | nul
   if (length > max) return `Shorten this to ${max} characters`;
   return null;
 }
+
+function textWithin(limit: TextLimit): v.GenericSchema<string> {
+  const fault = (text: string): string => lengthFault(text, limit) ?? '';
+  const fits = v.check(
+    (text: string) => !fault(text),
+    ({ input }) => fault(input),
+  );
+  return v.pipe(v.string('Must be text'), v.trim(), fits);
+}
+
+/** What an observer must have given, both to hand back and for the service to accept it. */
+export const CompleteFeedback = v.object({
+  wentWell: textWithin(FEEDBACK_LIMIT),
+  toImprove: textWithin(FEEDBACK_LIMIT),
+  domainComments: v.optional(
+    v.record(
+      v.picklist(DOMAINS, 'Not a domain'),
+      textWithin(COMMENT_LIMIT),
+      'Must map domains to text',
+    ),
+    {},
+  ),
+  observerAttested: v.literal(true, 'The observer must confirm the observation'),
+});
+
+export const ActionPlan = textWithin(PLAN_LIMIT);

@@ -1,6 +1,7 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
-import { fromEvent, merge, of, take } from 'rxjs';
+import { fromEvent, merge, of, switchMap, take } from 'rxjs';
 import { networkChanges } from '../device/network';
+import { nextPaint } from '../device/next-paint';
 import { askToKeepStorage, DEVICE_STORAGE } from '../device/preferences';
 import { resumes } from '../device/shell';
 import { injectSchoolApi } from '../school/inject-school-api';
@@ -43,7 +44,8 @@ export class Workspaces {
 
     // With a cache to show, the first screen is drawn before any work on the network begins.
     const isCached = workspace.rotations() && workspace.historyIsLoaded();
-    const firstScreen = fromEvent(document, 'ionViewDidEnter', { capture: true }).pipe(take(1));
+    const entered = fromEvent(document, 'ionViewDidEnter', { capture: true });
+    const firstScreen = entered.pipe(take(1), switchMap(nextPaint));
     workspace.refreshOn(merge(isCached ? firstScreen : of('now'), networkChanges(), resumes()));
     askToKeepStorage();
   }

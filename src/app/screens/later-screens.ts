@@ -16,6 +16,7 @@ export async function offerToLoadAgain({ url }: NavigationError): Promise<void> 
     message: 'Check your connection. Your work is kept on this device.',
     decline: 'Back to Home',
     accept: 'Try again',
+    acceptIsHarmless: true,
   }));
   // Some browsers never fetch a failed script twice for one page.
   if (again && navigator.onLine) location.assign(url);

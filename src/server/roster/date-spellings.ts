@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { isDay } from '../../rules';
+import { isDay } from '../../rules/valid-day';
 
 const YEAR_FIRST = ['YYYY M D', 'YYYYMMDD', 'YYYY MMM D'];
 const YEAR_LAST = ['D M', 'M D', 'D MMM', 'D MMMM', 'MMM D', 'MMMM D'];

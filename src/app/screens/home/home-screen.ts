@@ -3,7 +3,7 @@ import { toSignal } from '@angular/core/rxjs-interop';
 import { IonButton } from '@ionic/angular/ion-button';
 import { NavController } from '@ionic/angular/nav-controller';
 import { interval, map, merge } from 'rxjs';
-import { dayFromNow, phaseOf } from '../../../rules';
+import { phaseOf, today } from '../../../rules';
 import { resumes } from '../../device/shell';
 import { injectWorkspace } from '../../records/workspaces';
 import { Page } from '../parts/page/page';
@@ -26,10 +26,8 @@ const SECTIONS = [
 export class HomeScreen {
   private readonly navigation = inject(NavController);
   /** The app can stay open, or asleep, across midnight. */
-  private readonly today = toSignal(
-    merge(interval(60_000), resumes()).pipe(map(() => dayFromNow(0))),
-    { initialValue: dayFromNow(0) },
-  );
+  private readonly ticks = merge(interval(60_000), resumes());
+  private readonly today = toSignal(this.ticks.pipe(map(today)), { initialValue: today() });
 
   protected readonly workspace = injectWorkspace();
   protected readonly whyNotLoaded = whyNotLoaded;

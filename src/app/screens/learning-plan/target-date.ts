@@ -2,7 +2,8 @@ import { Component, input, signal } from '@angular/core';
 import type { FormControl } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonDatetime } from '@ionic/angular/ion-datetime';
-import { dayFromNow, formatDay, isDay } from '../../../rules';
+import { formatDay, today } from '../../../rules';
+import { isDay } from '../../../rules/valid-day';
 
 const YEARS_AHEAD = 2;
 
@@ -43,8 +44,8 @@ export class TargetDate {
   readonly control = input.required<FormControl<string | null>>();
 
   protected readonly unfolded = signal(false);
-  protected readonly earliest = dayFromNow(0);
-  protected readonly latest = dayFromNow(YEARS_AHEAD);
+  protected readonly earliest = today();
+  protected readonly latest = `${new Date().getFullYear() + YEARS_AHEAD}-12-31`;
   protected readonly formatDay = formatDay;
 
   /** The picker adds the tapped day to its selection, or takes it out if it was there. */

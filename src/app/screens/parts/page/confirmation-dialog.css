@@ -18,7 +18,7 @@ button {
   min-height: 48px;
   border-radius: 12px;
   background: none;
-  color: var(--bad);
+  color: var(--tone, var(--accent));
   font: inherit;
   font-weight: 600;
 }

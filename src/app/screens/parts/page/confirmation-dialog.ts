@@ -8,7 +8,9 @@ import { Confirmation } from './confirmation';
     <h2 id="question">{{ asked?.header }}</h2>
     <p id="stakes" aria-live="polite">{{ asked?.message }}</p>
     <button class="safe" (click)="confirmation.answer(false)">{{ asked?.decline }}</button>
-    <button (click)="confirmation.answer(true)">{{ asked?.accept }}</button>
+    <button [class.bad]="!asked?.acceptIsHarmless" (click)="confirmation.answer(true)">
+      {{ asked?.accept }}
+    </button>
   `,
   styleUrl: './confirmation-dialog.css',
   host: { role: 'alertdialog', 'aria-labelledby': 'question', 'aria-describedby': 'stakes' },

@@ -7,6 +7,7 @@ export interface Question {
   /** The safe answer: it comes first, has the focus, and is what Escape gives. */
   readonly decline: string;
   readonly accept: string;
+  readonly acceptIsHarmless?: true;
 }
 
 /** Read for as long as it is on show, so its words follow the facts. Null withdraws it. */

@@ -26,9 +26,11 @@
 
 <ion-content>
   @if (refreshable()) {
-    <ion-refresher #refresher slot="fixed" (ionRefresh)="pull(refresher)">
-      <ion-refresher-content />
-    </ion-refresher>
+    @if (painted()) {
+      <ion-refresher #refresher slot="fixed" (ionRefresh)="pull(refresher)">
+        <ion-refresher-content />
+      </ion-refresher>
+    }
     <app-device-notices />
   }
   <ng-content />

@@ -1,4 +1,5 @@
 import { booleanAttribute, Component, DestroyRef, ElementRef, inject, input } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonIcon } from '@ionic/angular/ion-icon';
@@ -7,6 +8,7 @@ import { IonRefresherContent } from '@ionic/angular/ion-refresher-content';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Platform } from '@ionic/angular/platform';
 import { chevronBack, refreshOutline } from 'ionicons/icons';
+import { nextPaint } from '../../../device/next-paint';
 import { injectWorkspace } from '../../../records/workspaces';
 import { Autosave } from '../forms/autosave';
 import { DeviceNotices } from './device-notices';
@@ -31,6 +33,7 @@ export class Page {
 
   protected readonly workspace = injectWorkspace();
   protected readonly autosave = inject(Autosave, { optional: true });
+  protected readonly painted = toSignal(nextPaint());
   protected readonly icons = { back: chevronBack, refresh: refreshOutline };
 
   constructor() {
