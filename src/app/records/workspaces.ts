@@ -1,7 +1,6 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
-import { fromEvent, merge, of, switchMap, take } from 'rxjs';
+import { animationFrames, concat, delay, fromEvent, last, merge, of, take } from 'rxjs';
 import { networkChanges } from '../device/network';
-import { nextPaint } from '../device/next-paint';
 import { askToKeepStorage, DEVICE_STORAGE } from '../device/preferences';
 import { resumes } from '../device/shell';
 import { injectSchoolApi } from '../school/inject-school-api';
@@ -44,8 +43,9 @@ export class Workspaces {
 
     // With a cache to show, the first screen is drawn before any work on the network begins.
     const isCached = workspace.rotations() && workspace.historyIsLoaded();
-    const entered = fromEvent(document, 'ionViewDidEnter', { capture: true });
-    const firstScreen = entered.pipe(take(1), switchMap(nextPaint));
+    const entered = fromEvent(document, 'ionViewDidEnter', { capture: true }).pipe(take(1));
+    // A frame's callbacks run before its paint, and the task after them runs after it.
+    const firstScreen = concat(entered, animationFrames().pipe(take(1))).pipe(last(), delay(0));
     workspace.refreshOn(merge(isCached ? firstScreen : of('now'), networkChanges(), resumes()));
     askToKeepStorage();
   }

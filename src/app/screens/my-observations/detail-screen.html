@@ -4,7 +4,7 @@
     <article tabindex="0" aria-label="Observation">
       <div class="spread">
         <span class="secondary">{{ one.rotationName }}</span>
-        <span class="tag" [class]="one.status">{{ words.status(one.status) }}</span>
+        <span class="tag" [class]="one.status">{{ words.label(one.status) }}</span>
       </div>
       <h2>{{ one.encounterTypeName }}</h2>
       <p class="facts">

@@ -10,7 +10,7 @@
       <select #status aria-label="Status" (change)="statusFilter.set(status.value)">
         <option value="">All statuses</option>
         @for (one of statuses; track one) {
-          <option [value]="one" [selected]="one === statusFilter()">{{ words.status(one) }}</option>
+          <option [value]="one" [selected]="one === statusFilter()">{{ words.label(one) }}</option>
         }
       </select>
     </div>
@@ -24,7 +24,7 @@
             <app-row-text [heading]="one.encounterTypeName" [detail]="detail">
               <span class="spread">
                 <span class="secondary">{{ observed(one) }}</span>
-                <span class="tag" [class]="one.status">{{ words.status(one.status) }}</span>
+                <span class="tag" [class]="one.status">{{ words.label(one.status) }}</span>
               </span>
             </app-row-text>
           </button>

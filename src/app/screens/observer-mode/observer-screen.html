@@ -39,7 +39,7 @@
     @if (shown) {
       @for (domain of domains; track domain) {
         @let box = controls.domainComments.controls[domain];
-        <app-text-field [label]="words.DOMAINS[domain]" [control]="box" [attempted]="attempted" />
+        <app-text-field [label]="words.label(domain)" [control]="box" [attempted]="attempted" />
       }
     }
 

@@ -15,30 +15,16 @@ import type { Trouble } from '../../school/trouble';
 export { formatDay, formatDayAndTime, formatSpan } from '../../../rules';
 export { TROUBLES } from '../../school/trouble';
 
-export const DOMAINS: Readonly<Record<Domain, string>> = {
-  history: 'History',
-  examination: 'Examination',
-  procedure: 'Procedure',
-  communication: 'Communication',
-  criticalAppraisal: 'Critical appraisal',
-  other: 'Other',
-};
-
-export const ROLES: Readonly<Record<Role, string>> = {
-  faculty: 'Faculty',
-  resident: 'Resident',
-  nurse: 'Nurse',
-  other: 'Other',
-};
-
 const RESTORABLE: ReadonlyMap<string, string> = new Map([
   [REFUSALS.observer, 'the observer'],
   [REFUSALS.encounterType, 'the encounter type'],
   [REFUSALS.rotation, 'the rotation'],
 ]);
 
-export function status(status: Status): string {
-  return status === 'FeedbackGiven' ? 'Feedback given' : status;
+/** "criticalAppraisal" reads "Critical appraisal". */
+export function label(key: Domain | Role | Status): string {
+  const rest = key.slice(1).replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+  return key.charAt(0).toUpperCase() + rest;
 }
 
 export function counted(count: number, noun: string): string {

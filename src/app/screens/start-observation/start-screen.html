@@ -25,7 +25,7 @@
       @for (type of picked.encounterTypes; track type.id) {
         <li>
           <button class="row" (click)="encounterTypeId.set(type.id)">
-            <app-row-text [heading]="type.name" [detail]="words.DOMAINS[type.domain]" />
+            <app-row-text [heading]="type.name" [detail]="words.label(type.domain)" />
           </button>
         </li>
       } @empty {

@@ -26,10 +26,10 @@
 
 <ion-content>
   @if (refreshable()) {
-    @if (painted()) {
-      <ion-refresher #refresher slot="fixed" (ionRefresh)="pull(refresher)">
-        <ion-refresher-content />
-      </ion-refresher>
+    @defer (on idle) {
+      <app-pull-to-refresh />
+    } @error {
+      <!-- The bar's button still refreshes. -->
     }
     <app-device-notices />
   }

@@ -1,22 +1,19 @@
 import { booleanAttribute, Component, DestroyRef, ElementRef, inject, input } from '@angular/core';
-import { toSignal } from '@angular/core/rxjs-interop';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { IonRefresher } from '@ionic/angular/ion-refresher';
-import { IonRefresherContent } from '@ionic/angular/ion-refresher-content';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Platform } from '@ionic/angular/platform';
 import { chevronBack, refreshOutline } from 'ionicons/icons';
-import { nextPaint } from '../../../device/next-paint';
 import { injectWorkspace } from '../../../records/workspaces';
 import { Autosave } from '../forms/autosave';
 import { DeviceNotices } from './device-notices';
+import { PullToRefresh } from './pull-to-refresh';
 
 /** The frame of each signed-in screen. It takes a `[tool]` for its bar and a `footer`. */
 @Component({
   selector: 'app-page',
-  imports: [DeviceNotices, IonButton, IonContent, IonIcon, IonRefresher, IonRefresherContent],
+  imports: [DeviceNotices, IonButton, IonContent, IonIcon, PullToRefresh],
   templateUrl: './page.html',
   styleUrl: './page.css',
   host: { class: 'ion-page' },
@@ -33,7 +30,6 @@ export class Page {
 
   protected readonly workspace = injectWorkspace();
   protected readonly autosave = inject(Autosave, { optional: true });
-  protected readonly painted = toSignal(nextPaint());
   protected readonly icons = { back: chevronBack, refresh: refreshOutline };
 
   constructor() {
@@ -48,10 +44,5 @@ export class Page {
   async goBack(): Promise<void> {
     if (this.stepBack()() || (await this.navigation.pop())) return;
     await this.navigation.navigateBack('/home', { replaceUrl: true });
-  }
-
-  protected async pull(refresher: IonRefresher): Promise<void> {
-    await this.workspace.refresh();
-    await refresher.complete();
   }
 }
