@@ -5,7 +5,7 @@ export const ATTESTATION = 'I observed this encounter directly and gave verbal f
 
 /** What a learner or an observer does, in their words. */
 export class Phone {
-  private lastTap;
+  private lastTapAt = 0;
 
   constructor(
     public page,
@@ -44,17 +44,12 @@ export class Phone {
     await expect(this.page.locator('.cloned-input')).toHaveCount(0);
   }
 
-  /** A deliberate tap. In the same spot and too soon, it would be half of a double tap. */
+  /** A deliberate tap. Sooner after the last, it could land on its spot and count as a double tap. */
   async press(target) {
     await this.keyboardSettles();
-    await target.scrollIntoViewIfNeeded();
-    const box = await target.boundingBox();
-    const spot = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-    const last = this.lastTap;
-    if (last && Math.hypot(spot.x - last.x, spot.y - last.y) < 60)
-      await this.page.waitForTimeout(Math.max(0, last.time + 520 - Date.now()));
+    await this.page.waitForTimeout(Math.max(0, this.lastTapAt + 520 - Date.now()));
     await target.click();
-    this.lastTap = { ...spot, time: Date.now() };
+    this.lastTapAt = Date.now();
   }
 
   tap(name) {
@@ -140,7 +135,7 @@ export class Phone {
   async signIn(learner = 'Maya Lindqvist') {
     if (this.page.url() === 'about:blank') await this.launch();
     await this.tap('Sign in with school account');
-    this.lastTap = undefined;
+    this.lastTapAt = 0;
     await this.tap(learner);
     await this.isOn('Your progress');
     await expect(this.text(/Loading your rotations|Count not loaded/)).toHaveCount(0);
