@@ -4,6 +4,7 @@ import { Workspaces } from './records/workspaces';
 import { Session } from './school/session';
 import { HomeScreen } from './screens/home/home-screen';
 import { loadLaterScreens } from './screens/later-screens';
+import { afterTapIsPainted } from './screens/parts/navigation/after-tap';
 import { asOnlyPage } from './screens/parts/navigation/as-only-page';
 import { Gate } from './screens/parts/navigation/gate';
 import { SignInScreen } from './screens/sign-in/sign-in-screen';
@@ -34,7 +35,7 @@ export const routes: Routes = [
     children: [
       { path: '', pathMatch: 'full', redirectTo: launch },
       { path: 'home', component: HomeScreen },
-      { path: '', loadChildren: loadLaterScreens },
+      { path: '', canMatch: [afterTapIsPainted], loadChildren: loadLaterScreens },
     ],
   },
   { path: '**', redirectTo: 'sign-in' },

@@ -50,7 +50,8 @@ export function wordsOf(name: string): string[] {
 }
 
 export function isTitle(word: string): boolean {
-  return TITLES.test(foldName(word)) || GENERATIONS.test(foldName(word));
+  const bare = word.toLowerCase().replace(/[.,/]/g, '');
+  return TITLES.test(bare) || GENERATIONS.test(bare);
 }
 
 /** The whole surname must be there. Titles and the observer's other names may stand around it. */

@@ -26,6 +26,7 @@ p {
 .footnote {
   color: var(--muted);
   font-size: 0.9375rem;
+  font-weight: 400;
 }
 
 .fault {
@@ -171,10 +172,6 @@ button.row[aria-expanded='true']::after {
   --tint: var(--bad-tint);
 }
 
-.plan {
-  --tone: var(--accent);
-}
-
 .tag,
 .notice {
   background: var(--tint, var(--pressed));
@@ -215,10 +212,6 @@ button.row[aria-expanded='true']::after {
 .field-label {
   margin: 20px 0 8px;
   font-weight: 600;
-}
-
-.field-label .secondary {
-  font-weight: 400;
 }
 
 .field-notes {

@@ -24,6 +24,8 @@ export class Workspace {
   private readonly reload = new Retry((signal) => this.reloadAll(signal));
   private readonly subscriptions = new Subscription();
 
+  /** Emits the id of each record that another tab writes. */
+  readonly changedElsewhere: Observable<string>;
   readonly user = computed(() => this.profile.value() ?? this.userAtSignIn);
   readonly rotations = computed(() => this.offers.value());
   readonly observations = computed(() =>
@@ -47,6 +49,7 @@ export class Workspace {
   ) {
     this.store = new RecordStore(storage);
     this.submitted = new SubmittedRecords(storage, this.store, api);
+    this.changedElsewhere = this.store.changedElsewhere;
     this.outbox = new Outbox(this.store, api, this.submitted, () => {
       // The service answers again, so the notice need not wait for its timer.
       if (this.reload.trouble() && !this.refreshing()) void this.reload.start();
@@ -91,11 +94,6 @@ export class Workspace {
   async textOf(id: string): Promise<Narrative | null> {
     const record = this.store.get(id);
     return record && record.status !== 'Submitted' ? record : this.submitted.copyOf(id);
-  }
-
-  /** Emits the id of each record that another tab writes. */
-  changedElsewhere(): Observable<string> {
-    return this.store.changedElsewhere;
   }
 
   /** Adding an id again does nothing, so a repeated tap makes one record. */

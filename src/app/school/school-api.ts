@@ -61,8 +61,7 @@ export class SchoolApi {
 
   /** Offline, the token is left to expire. */
   logOut(): void {
-    const call = { url: `${this.serviceUrl}/auth/logout`, shape: v.unknown(), body: {} };
-    request(this.http, { ...call, token: this.token }).catch(() => undefined);
+    this.call({ url: '/auth/logout', shape: v.unknown(), body: {} }).catch(() => undefined);
   }
 
   private async call<T>(call: Call<T>): Promise<Reply<T>> {

@@ -30,7 +30,7 @@
       } @else if (narrative(); as text) {
         <app-feedback-view [feedback]="text" />
         @if (text.actionPlan.trim() || text.planTargetDate) {
-          <section class="note plan">
+          <section class="note" style="--tone: var(--accent)">
             <h3>Action plan</h3>
             <p class="written" [textContent]="text.actionPlan.trim()"></p>
             @if (text.planTargetDate; as day) {

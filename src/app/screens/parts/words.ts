@@ -1,15 +1,6 @@
 // How the screens put things. A template reaches all of it through one field, `words`.
-import {
-  DeviceRecord,
-  Domain,
-  isLost,
-  isTitle,
-  LOST,
-  REFUSALS,
-  Role,
-  Status,
-  wordsOf,
-} from '../../../rules';
+import { isLost, isTitle, LOST, REFUSALS } from '../../../rules';
+import type { DeviceRecord, Domain, Role, Status } from '../../../rules';
 import type { Trouble } from '../../school/trouble';
 
 export { formatDay, formatDayAndTime, formatSpan } from '../../../rules';
@@ -32,8 +23,8 @@ export function counted(count: number, noun: string): string {
 }
 
 export function initials(name: string): string {
-  const letters = wordsOf(name).flatMap((word) => (isTitle(word) ? [] : [...word].slice(0, 1)));
-  return letters.filter((_letter, index) => [0, letters.length - 1].includes(index)).join('');
+  const names = name.split(' ').filter((word) => !isTitle(word) && !/[()]/.test(word));
+  return [names.shift(), names.pop()].map((word = '') => [...word][0]).join('');
 }
 
 /** Records that the school does not have, by kind: "1 draft, 2 rejected". */

@@ -1,6 +1,7 @@
 main {
   display: grid;
   flex: 1;
+  line-height: 1.35;
   overflow: auto;
   background: var(--ground);
   grid-template: 1fr auto / minmax(0, 420px);
@@ -11,7 +12,6 @@ main {
 .centred {
   align-self: center;
   padding-block: 24px;
-  line-height: 1.4;
 }
 
 /* Stays in view when large text makes the page scroll. */

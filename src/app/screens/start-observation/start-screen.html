@@ -24,7 +24,7 @@
     <ul class="group">
       @for (type of picked.encounterTypes; track type.id) {
         <li>
-          <button class="row" (click)="encounterTypeId.set(type.id)">
+          <button class="row" (click)="pickEncounterType(type.id)">
             <app-row-text [heading]="type.name" [detail]="words.label(type.domain)" />
           </button>
         </li>

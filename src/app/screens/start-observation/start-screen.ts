@@ -3,6 +3,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { Observer, startDraft } from '../../../rules';
 import { injectWorkspace } from '../../records/workspaces';
 import { Autosave } from '../parts/forms/autosave';
+import { afterTapIsPainted } from '../parts/navigation/after-tap';
 import { ObserverPicker } from '../parts/observation/observer-picker';
 import { Page } from '../parts/page/page';
 import { RowText } from '../parts/page/row-text';
@@ -50,6 +51,10 @@ export class StartScreen {
     this.encounterTypeId.set(null);
     return wasPastFirst;
   };
+
+  protected pickEncounterType(id: string): void {
+    void afterTapIsPainted().then(() => this.encounterTypeId.set(id));
+  }
 
   /** The new Draft is locked, and the gate takes the app to it. */
   protected async handOver(): Promise<void> {

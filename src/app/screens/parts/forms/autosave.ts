@@ -44,7 +44,7 @@ export class Autosave {
     form.valueChanges.pipe(takeUntilDestroyed(this.destroyed)).subscribe(() => {
       if (!filling) void this.save();
     });
-    const elsewhere = this.workspace.changedElsewhere().pipe(takeUntilDestroyed(this.destroyed));
+    const elsewhere = this.workspace.changedElsewhere.pipe(takeUntilDestroyed(this.destroyed));
     // After a failed write, the form holds the only copy of its text.
     elsewhere.subscribe((changedId) => changedId === id && !this.failure() && fill());
   }
