@@ -91,6 +91,10 @@ describe('surname mismatches', () => {
     expect(correct(given)).toBe(given);
   });
 
+  test('an unchanged name leaves the Draft alone, so that a refresh writes nothing over it', () => {
+    expect(status.respellObserver(okafor)(draft)).toBe(draft);
+  });
+
   test('after the third, only a different observer can go on', () => {
     const stuck = after(draft, miss, miss, miss);
     expect(stuck.observerAttested).toBe(false);

@@ -119,7 +119,13 @@ export function handBack(typed: string, now: Date, isNewTry = true): Change {
 
 /** Until it is signed, a record follows the roster's spelling of its observer. */
 export function respellObserver(observer: Observer): Change {
-  return when((one) => one.status === 'Draft' && one.observerId === observer.id, namesOf(observer));
+  // A needless write could overwrite what another tab is typing, since tabs share no lock.
+  const differs = ({ observerName, observerSurname }: DeviceRecord): boolean =>
+    observerName !== observer.fullName || observerSurname !== observer.surname;
+  return when(
+    (one) => one.status === 'Draft' && one.observerId === observer.id && differs(one),
+    namesOf(observer),
+  );
 }
 
 export function replaceObserver(observer: Observer): Change {
