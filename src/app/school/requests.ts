@@ -33,7 +33,7 @@ export class RequestFailure extends Error {
 }
 
 const TIMEOUT_MS = 15_000;
-/** A proxy in front of the service may give these in its own words. 511 is a Wi-Fi login page. */
+/** These count without the service's JSON: 304 has no body, and a proxy may give the rest. */
 const PROXY_STATUSES = [304, 429, 500, 502, 503, 504];
 const Refusal = v.object({ error: v.string() });
 

@@ -1,4 +1,4 @@
-/** Android and iOS both count taps this close, in time and place, as one gesture. */
+/** Covers a slow double tap, and is too small in place to catch a tap on the next control. */
 const DOUBLE_TAP_MS = 500;
 const DOUBLE_TAP_PX = 40;
 /** Where tapping again means something: to select text, or to turn another month. */
