@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { test as base, expect, faultsIn } from './support/fixtures';
 import { Phone } from './support/phone';
 import { answer, API, drop, hang } from './support/ward-wifi';
@@ -41,6 +42,12 @@ const isCopied = (page) =>
   }, builtFiles());
 
 const workerState = (page) => page.evaluate(async () => (await fetch('/ngsw/state')).text());
+
+/** Neither is enough: a new worker is NORMAL before it has a file, and a degraded one can have all. */
+async function becomesReadyForOffline(page) {
+  await expect.poll(() => isCopied(page), { timeout: 40_000 }).toBe(true);
+  await expect.poll(() => workerState(page), { timeout: 40_000 }).toContain('state: NORMAL');
+}
 
 /** A phone may do this at any time, so only the worker's copy counts. */
 async function emptyBrowserCache(page) {
@@ -97,7 +104,7 @@ test('the whole app works offline within 2 s of network time after the first Hom
   wifi.seen.length = 0;
   await phone.tap('Maya Lindqvist');
   await phone.seesCount('0 / 5');
-  await expect.poll(() => isCopied(page)).toBe(true);
+  await becomesReadyForOffline(page);
 
   const sinceHome = wifi.seen.slice(wifi.seen.findLastIndex(({ line }) => API.test(line)) + 1);
   // This holds even if no two of them overlap.
@@ -133,7 +140,7 @@ for (const [name, file] of [
     const failures = wifi.requests(file()).length;
     await expect.poll(() => wifi.requests(file()).length).toBeGreaterThan(failures);
     wifi.mend();
-    await expect.poll(() => isCopied(page), { timeout: 40_000 }).toBe(true);
+    await becomesReadyForOffline(page);
     await relaunchOffline(phone, wifi);
     await phone.handOver();
   });
@@ -149,7 +156,9 @@ test('a worker that gave up during an outage is replaced, and the page is not', 
   await page.evaluate(() => (window.samePage = true));
   await expect.poll(() => workerState(page), { timeout: 40_000 }).toContain('Degraded');
   wifi.mend();
-  await expect.poll(() => workerState(page), { timeout: 40_000 }).toContain('state: NORMAL');
+  // The replacement then runs for a while without the files.
+  wifi.on(/^GET \/ngsw\.json/, (askService) => sleep(2000).then(() => askService()));
+  await becomesReadyForOffline(page);
   expect(await page.evaluate(() => window.samePage)).toBe(true);
   await relaunchOffline(phone, wifi);
   await phone.handOver();
@@ -206,5 +215,5 @@ test('a download that hangs is given up, and tried again', async ({ phone, page,
   await phone.tap('Start observation');
   await expect(phone.dialog).toContainText(CANNOT_LOAD, { timeout: 40_000 });
   wifi.mend();
-  await expect.poll(() => isCopied(page), { timeout: 40_000 }).toBe(true);
+  await becomesReadyForOffline(page);
 });
