@@ -1,8 +1,9 @@
-import { existsSync, mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { Service } from '../../../e2e/support/service';
+import { CLI, Service } from '../../../e2e/support/service';
 
 let service, backup;
 beforeEach(() => {
@@ -36,6 +37,24 @@ test('it never overwrites', async () => {
     stderr: `${backup} exists. A backup never overwrites a file.\n`,
   });
   expect(readFileSync(backup, 'utf8')).toBe('last week');
+});
+
+test('one that runs out of room leaves no file behind', () => {
+  new Sqlite(service.databasePath)
+    .exec(readFileSync('e2e/released/database-1.sql', 'utf8'))
+    .exec('CREATE TABLE ballast AS SELECT randomblob(40000000)')
+    .close();
+  const command = [process.execPath, CLI, 'backup', backup, ...service.flags];
+  const { status, stderr } = spawnSync(
+    'sh',
+    ['-c', 'ulimit -f 1000; exec "$@"', 'sh', ...command],
+    {
+      env: service.env,
+      encoding: 'utf8',
+    },
+  );
+  expect([status, stderr]).toEqual([1, expect.stringContaining('disk')]);
+  expect(readdirSync(service.scratch.path)).toEqual(['data']);
 });
 
 test('an empty file is no database', async () => {
