@@ -1,9 +1,9 @@
 import { computed } from '@angular/core';
 import { reject } from '../../rules';
 import { failedWith } from '../school/requests';
+import { Retry } from '../school/retry';
 import type { SchoolApi } from '../school/school-api';
 import type { RecordStore } from './record-store';
-import { Retry } from './retry';
 import type { SubmittedRecords } from './submitted-records';
 
 /** Sends Queued records, each on its own, until the service accepts or refuses it. */

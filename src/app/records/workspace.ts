@@ -5,10 +5,10 @@ import * as rules from '../../rules';
 import type { Change, DeviceRecord, Narrative, Plan, User } from '../../rules';
 import type { DeviceStorage } from '../device/storage';
 import { Cached } from '../school/cached';
+import { Retry } from '../school/retry';
 import { RotationOffer, SchoolApi } from '../school/school-api';
 import { Outbox } from './outbox';
 import { RecordStore } from './record-store';
-import { Retry } from './retry';
 import { SubmittedRecords } from './submitted-records';
 
 /**

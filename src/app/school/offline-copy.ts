@@ -1,20 +1,21 @@
 import { HttpClient } from '@angular/common/http';
 import { ApplicationRef, inject, isDevMode } from '@angular/core';
-import { defer, firstValueFrom, fromEvent, retry, timeout, timer } from 'rxjs';
+import { defer, firstValueFrom, fromEvent, timeout } from 'rxjs';
 import { IN_PHONE_SHELL } from '../device/shell';
+import { Retry } from './retry';
 
 /** Downloads the whole web app for use offline, once the first screen has all that it needs. */
 export function keepOfflineCopy(): void {
   if (IN_PHONE_SHELL || isDevMode() || !('serviceWorker' in navigator)) return;
   const app = inject(ApplicationRef);
   const http = inject(HttpClient);
-  defer(() => app.whenStable().then(() => copyThroughWorker(http, navigator.serviceWorker)))
-    .pipe(timeout(60_000), retry({ delay: (_, tries) => timer(Math.min(2 ** tries, 30) * 1000) }))
-    .subscribe();
+  const copy = defer(() => app.whenStable().then(() => copyThroughWorker(http)));
+  void new Retry(() => firstValueFrom(copy.pipe(timeout(60_000)))).start();
 }
 
 /** Left alone, Angular's worker waits for five quiet seconds, then fetches one file at a time. */
-async function copyThroughWorker(http: HttpClient, workers: ServiceWorkerContainer): Promise<void> {
+async function copyThroughWorker(http: HttpClient): Promise<void> {
+  const workers = navigator.serviceWorker;
   const get = (url: string): Promise<string> =>
     firstValueFrom(http.get(url, { responseType: 'text' }));
   const isServing = async (): Promise<boolean> => /state: NORMAL/.test(await get('ngsw/state'));

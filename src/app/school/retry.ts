@@ -1,6 +1,6 @@
 import { signal } from '@angular/core';
-import { RequestFailure } from '../school/requests';
-import { Trouble, troubleOf } from '../school/trouble';
+import { RequestFailure } from './requests';
+import { Trouble, troubleOf } from './trouble';
 
 const FIRST_DELAY_MS = 1000;
 const LONGEST_DELAY_MS = 60_000;
