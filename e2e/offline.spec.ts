@@ -6,6 +6,7 @@ import { answer, API, drop, hang } from './support/ward-wifi';
 
 const LATENCY_MS = 150;
 const WORKER_PATIENCE_MS = 15_000;
+const ICON = 'GET /icon.svg';
 const EVERYTHING = /./;
 const FAILED_IMPORT = /Failed to fetch dynamically imported module/;
 const CANNOT_LOAD = 'This screen could not load';
@@ -95,20 +96,25 @@ test('the whole app works offline within 2 s of network time after the first Hom
 }) => {
   await keepWorkerBusy(context);
   // The worst case: the learner signs in before the Sign-in screen has fetched anything more.
-  wifi.on(/^GET \/service-worker/, drop);
+  await page.addInitScript(() => {
+    if (!sessionStorage.visited) delete Navigator.prototype.serviceWorker;
+    sessionStorage.visited = 'yes';
+  });
   wifi.on(laterScreens(), drop);
   await phone.launch();
   await phone.tap('Sign in with school account');
   await phone.sees('Maya Lindqvist');
   wifi.mend();
-  wifi.seen.length = 0;
   await phone.tap('Maya Lindqvist');
   await phone.seesCount('0 / 5');
   await becomesReadyForOffline(page);
 
-  const sinceHome = wifi.seen.slice(wifi.seen.findLastIndex(({ line }) => API.test(line)) + 1);
+  const asked = wifi.seen.map(({ line }) => line);
+  const sinceHome = asked.slice(asked.findLastIndex((line) => API.test(line)) + 1);
+  // The tab and keepWorkerBusy ask for the icon too, so it counts once.
+  const downloads = [ICON, ...sinceHome.filter((line) => line !== ICON)];
   // This holds even if no two of them overlap.
-  expect(sinceHome.length * LATENCY_MS).toBeLessThan(2000);
+  expect(downloads.length * LATENCY_MS, downloads.join('\n')).toBeLessThan(2000);
   await relaunchOffline(phone, wifi);
   await useEveryScreen(phone);
 });
