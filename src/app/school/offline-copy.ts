@@ -9,8 +9,8 @@ export function keepOfflineCopy(): void {
   if (IN_PHONE_SHELL || isDevMode() || !('serviceWorker' in navigator)) return;
   const app = inject(ApplicationRef);
   const http = inject(HttpClient);
-  const copy = defer(() => app.whenStable().then(() => copyThroughWorker(http)));
-  void new Retry(() => firstValueFrom(copy.pipe(timeout(60_000)))).start();
+  const copy = defer(() => copyThroughWorker(http)).pipe(timeout(60_000));
+  void app.whenStable().then(() => new Retry(() => firstValueFrom(copy)).start());
 }
 
 /** Left alone, Angular's worker waits for five quiet seconds, then fetches one file at a time. */
