@@ -115,18 +115,6 @@ label.row > input:checked::after {
   clip-path: polygon(16% 54%, 26% 44%, 41% 59%, 74% 24%, 85% 35%, 41% 80%);
 }
 
-[data-initials]::before {
-  content: attr(data-initials);
-  display: grid;
-  place-items: center;
-  width: 40px;
-  height: 40px;
-  border-radius: 50%;
-  background: var(--accent-tint);
-  color: var(--accent);
-  font: 600 15px var(--ion-font-family);
-}
-
 button.row::after {
   content: '';
   flex: none;

@@ -17,9 +17,3 @@ select {
   color: inherit;
   text-overflow: ellipsis;
 }
-
-@media (max-width: 22em) {
-  [data-initials] {
-    display: none;
-  }
-}

@@ -20,7 +20,6 @@
         @let detail = one.observerName + ' · ' + one.rotationName;
         <li>
           <button class="row" (click)="navigation.navigateForward(['/my-observations', one.id])">
-            <i aria-hidden="true" [attr.data-initials]="words.initials(one.observerName)"></i>
             <app-row-text [heading]="one.encounterTypeName" [detail]="detail">
               <span class="spread">
                 <span class="secondary">{{ observed(one) }}</span>

@@ -1,5 +1,5 @@
 // How the screens put things. A template reaches all of it through one field, `words`.
-import { isLost, isTitle, LOST, REFUSALS } from '../../../rules';
+import { isLost, LOST, REFUSALS } from '../../../rules';
 import type { DeviceRecord, Domain, Role, Status } from '../../../rules';
 import type { Trouble } from '../../school/trouble';
 
@@ -20,11 +20,6 @@ export function label(key: Domain | Role | Status): string {
 
 export function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-export function initials(name: string): string {
-  const names = name.split(' ').filter((word) => !isTitle(word) && !/[()]/.test(word));
-  return [names.shift(), names.pop()].map((word = '') => [...word][0]).join('');
 }
 
 /** Records that the school does not have, by kind: "1 draft, 2 rejected". */

@@ -17,7 +17,6 @@
       @for (observer of matches.shown(); track observer.id) {
         @let role = words.label(observer.role) + (recent().includes(observer) ? ' · Recent' : '');
         <label class="row">
-          <i aria-hidden="true" [attr.data-initials]="words.initials(observer.fullName)"></i>
           <app-row-text [heading]="observer.fullName" [detail]="role" />
           <input
             type="radio"
