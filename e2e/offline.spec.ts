@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { test as base, expect, faultsIn } from './support/fixtures';
-import { Phone } from './support/phone';
+import { builtFiles, Phone } from './support/phone';
 import { answer, API, drop, hang } from './support/ward-wifi';
 
 const LATENCY_MS = 150;
@@ -10,9 +10,6 @@ const ICON = 'GET /icon.svg';
 const EVERYTHING = /./;
 const FAILED_IMPORT = /Failed to fetch dynamically imported module/;
 const CANNOT_LOAD = 'This screen could not load';
-
-const builtFiles = () =>
-  Object.keys(JSON.parse(readFileSync('dist/app/ngsw.json', 'utf8')).hashTable);
 
 const workerCode = () => /^GET \/ngsw-worker\.js/;
 
@@ -34,21 +31,6 @@ const test = base.extend({
 /** Angular's worker downloads by itself only when it is left idle, so this never leaves it idle. */
 const keepWorkerBusy = (context) =>
   context.addInitScript(() => setInterval(() => fetch('/icon.svg').catch(() => undefined), 1000));
-
-/** Looks without asking the worker or the network for anything. */
-const isCopied = (page) =>
-  page.evaluate(async (files) => {
-    const copies = await Promise.all(files.map((file) => caches.match(file, { ignoreVary: true })));
-    return copies.every(Boolean);
-  }, builtFiles());
-
-const workerState = (page) => page.evaluate(async () => (await fetch('/ngsw/state')).text());
-
-/** Neither is enough: a new worker is NORMAL before it has a file, and a degraded one can have all. */
-async function becomesReadyForOffline(page) {
-  await expect.poll(() => isCopied(page), { timeout: 40_000 }).toBe(true);
-  await expect.poll(() => workerState(page), { timeout: 40_000 }).toContain('state: NORMAL');
-}
 
 /** A phone may do this at any time, so only the worker's copy counts. */
 async function emptyBrowserCache(page) {
@@ -107,7 +89,7 @@ test('the whole app works offline within 2 s of network time after the first Hom
   wifi.mend();
   await phone.tap('Maya Lindqvist');
   await phone.seesCount('0 / 5');
-  await becomesReadyForOffline(page);
+  await phone.waitUntilInstalled();
 
   const asked = wifi.seen.map(({ line }) => line);
   const sinceHome = asked.slice(asked.findLastIndex((line) => API.test(line)) + 1);
@@ -139,14 +121,14 @@ for (const [name, file] of [
   ["the worker's list of files", () => /^GET \/ngsw\.json\?ngsw/],
   ['the later screens', laterScreens],
 ]) {
-  test(`a failed download of ${name} is tried again`, async ({ phone, page, context, wifi }) => {
+  test(`a failed download of ${name} is tried again`, async ({ phone, context, wifi }) => {
     await keepWorkerBusy(context);
     wifi.on(file(), drop);
     await phone.signIn();
     const failures = wifi.requests(file()).length;
     await expect.poll(() => wifi.requests(file()).length).toBeGreaterThan(failures);
     wifi.mend();
-    await becomesReadyForOffline(page);
+    await phone.waitUntilInstalled({ timeout: 40_000 });
     await relaunchOffline(phone, wifi);
     await phone.handOver();
   });
@@ -160,11 +142,11 @@ test('a worker that gave up during an outage is replaced, and the page is not', 
   wifi.on(laterScreens(), answer(502, 'Bad gateway'));
   await phone.signIn();
   await page.evaluate(() => (window.samePage = true));
-  await expect.poll(() => workerState(page), { timeout: 40_000 }).toContain('Degraded');
+  await expect.poll(() => phone.workerState(), { timeout: 40_000 }).toContain('Degraded');
   wifi.mend();
   // The replacement then runs for a while without the files.
   wifi.on(/^GET \/ngsw\.json/, (askService) => sleep(2000).then(() => askService()));
-  await becomesReadyForOffline(page);
+  await phone.waitUntilInstalled({ timeout: 40_000 });
   expect(await page.evaluate(() => window.samePage)).toBe(true);
   await relaunchOffline(phone, wifi);
   await phone.handOver();
@@ -221,5 +203,5 @@ test('a download that hangs is given up, and tried again', async ({ phone, page,
   await phone.tap('Start observation');
   await expect(phone.dialog).toContainText(CANNOT_LOAD, { timeout: 40_000 });
   wifi.mend();
-  await becomesReadyForOffline(page);
+  await phone.waitUntilInstalled({ timeout: 40_000 });
 });

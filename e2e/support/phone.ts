@@ -1,7 +1,11 @@
+import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { PLAN, TO_IMPROVE, WENT_WELL } from './samples';
 
 export const ATTESTATION = 'I observed this encounter directly and gave verbal feedback';
+
+export const builtFiles = () =>
+  Object.keys(JSON.parse(readFileSync('dist/app/ngsw.json', 'utf8')).hashTable);
 
 /** What a learner or an observer does, in their words. */
 export class Phone {
@@ -114,22 +118,23 @@ export class Phone {
     await this.page.context().setOffline(on);
   }
 
-  async waitUntilInstalled() {
+  workerState() {
+    return this.page.evaluate(async () => (await fetch('/ngsw/state')).text());
+  }
+
+  /** A new worker is NORMAL before it has a file, and a degraded one can have them all. */
+  async waitUntilInstalled({ timeout } = {}) {
+    // Looks without asking the worker or the network for anything.
+    const isCopied = () =>
+      this.page.evaluate(async (files) => {
+        const copies = files.map((file) => caches.match(file, { ignoreVary: true }));
+        return (await Promise.all(copies)).every(Boolean);
+      }, builtFiles());
+    await expect.poll(isCopied, { timeout }).toBe(true);
     await this.page.waitForFunction(() => navigator.serviceWorker.controller);
     await expect
-      .poll(() => this.page.evaluate(async () => (await fetch('/ngsw/state')).text()))
-      .toMatch(/Latest manifest hash: \w{40}/);
-    await expect
-      .poll(() =>
-        this.page.evaluate(async () => {
-          const { hashTable } = await (await fetch('/ngsw.json')).json();
-          const cached = await Promise.all(
-            Object.keys(hashTable).map((url) => caches.match(url, { ignoreVary: true })),
-          );
-          return cached.every(Boolean);
-        }),
-      )
-      .toBe(true);
+      .poll(() => this.workerState(), { timeout })
+      .toMatch(/state: NORMAL.*Latest manifest hash: \w{40}/s);
   }
 
   async signIn(learner = 'Maya Lindqvist') {
