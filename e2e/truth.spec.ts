@@ -340,6 +340,30 @@ test('a dialog closes with its screen, and with its record', async ({ phone, pag
   await phone.sees('Submitted');
 });
 
+test('Escape answers a dialog, and the closing of the one before does not', async ({
+  phone,
+  page,
+}) => {
+  await phone.signIn();
+  await phone.tap('Sign out');
+  await phone.answer('Stay signed in');
+  // The browser tells of a closing late. Here it does so when the next is asked but not yet drawn.
+  await page.locator('dialog').evaluate((dialog) => {
+    dialog.showModal = () => {
+      delete dialog.showModal;
+      dialog.dispatchEvent(new Event('close'));
+      dialog.showModal();
+    };
+  });
+  await phone.tap('Sign out');
+  await expect(phone.dialog).toContainText('Sign out?');
+  await page.keyboard.press('Escape');
+  await expect(phone.dialog).toBeHidden();
+  // Sign out does nothing while its question is unanswered.
+  await phone.tap('Sign out');
+  await expect(phone.dialog).toContainText('Sign out?');
+});
+
 test('the filter on show is the filter in force', async ({ phone, page, service }) => {
   await phone.signIn();
   await phone.handOver();

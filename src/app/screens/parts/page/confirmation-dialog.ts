@@ -20,11 +20,12 @@ export class ConfirmationDialog {
 
   constructor() {
     const dialog = inject<ElementRef<HTMLDialogElement>>(ElementRef).nativeElement;
-    // Escape closes it too. The event is late, and by then the next question may be open.
-    dialog.onclose = () => dialog.open || this.confirmation.answer(false);
     afterRenderEffect(() => {
-      if (!this.confirmation.question()) dialog.close();
+      const isAsked = this.confirmation.question() !== null;
+      if (!isAsked) dialog.close();
       else if (!dialog.open) dialog.showModal();
+      // Escape closes it too. The event is late, and by then the next question may be asked or open.
+      dialog.onclose = isAsked ? () => dialog.open || this.confirmation.answer(false) : null;
     });
   }
 }
