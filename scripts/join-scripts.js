@@ -5,7 +5,7 @@ import { build } from 'rolldown';
 /**
  * Angular makes a file of each small part that Ionic and Capacitor import on demand, and of each
  * piece that two parts share, and has no option against it. Each is a round trip that can fail.
- * This bundles them again, so that only the app's own lazy routes load on demand.
+ * This bundles them again, into what the first screen needs and one script for all the rest.
  */
 export async function joinScripts(folder) {
   const stats = join(folder, 'stats.json');
@@ -18,7 +18,7 @@ export async function joinScripts(folder) {
     input: resolve(folder, main),
     output: {
       dir: folder,
-      codeSplitting: { groups: [{ name: 'main', test: isEager }] },
+      codeSplitting: { groups: [{ name: 'main', test: isEager }, { name: 'later' }] },
       entryFileNames: 'main-[hash].js',
       chunkFileNames: 'chunk-[hash].js',
       // Angular has compressed the code. Only its names can be shortened again.

@@ -14,7 +14,7 @@ rmSync('dist/phone', { recursive: true, force: true });
 // Android's packager takes a file and its .gz for duplicates, and a shell needs no service worker.
 cpSync('dist/app', 'dist/phone', {
   recursive: true,
-  filter: (path) => !/(\.(br|gz)|ngsw\.json|worker[\w.-]*\.js)$/.test(path),
+  filter: (path) => !/(\.br|\.gz|service-worker\.js)$/.test(path),
 });
 cpSync('scripts/phone-error.html', 'dist/phone/phone-error.html');
 const page = 'dist/phone/index.html';

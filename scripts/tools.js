@@ -1,4 +1,3 @@
 // Node runs these directly, which needs no shell and so works alike on Windows.
 export const NG = 'node_modules/@angular/cli/bin/ng.js';
-export const NGSW_CONFIG = 'node_modules/@angular/service-worker/ngsw-config.js';
 export const TSX = 'node_modules/tsx/dist/cli.mjs';

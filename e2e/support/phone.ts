@@ -1,15 +1,14 @@
-import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
+import { appFilesIn } from '../../scripts/build-worker.js';
 import { PLAN, TO_IMPROVE, WENT_WELL } from './samples';
 
 export const ATTESTATION = 'I observed this encounter directly and gave verbal feedback';
 
-export const builtFiles = () =>
-  Object.keys(JSON.parse(readFileSync('dist/app/ngsw.json', 'utf8')).hashTable);
+export const builtFiles = () => appFilesIn('dist/app').map((name) => `/${name}`);
 
 /** What a learner or an observer does, in their words. */
 export class Phone {
-  private lastTapAt = 0;
+  private lastTap = { x: 0, y: 0, time: 0 };
 
   constructor(
     public page,
@@ -48,12 +47,17 @@ export class Phone {
     await expect(this.page.locator('.cloned-input')).toHaveCount(0);
   }
 
-  /** A deliberate tap. Sooner after the last, it could land on its spot and count as a double tap. */
+  /** A deliberate tap. Near the last one it waits, or it would count as a double tap. */
   async press(target) {
     await this.keyboardSettles();
-    await this.page.waitForTimeout(Math.max(0, this.lastTapAt + 520 - Date.now()));
+    await target.click({ trial: true });
+    const { x, y, width, height } = await target.boundingBox();
+    const spot = { x: x + width / 2, y: y + height / 2 };
+    if (Math.hypot(spot.x - this.lastTap.x, spot.y - this.lastTap.y) < 80) {
+      await this.page.waitForTimeout(Math.max(0, this.lastTap.time + 520 - Date.now()));
+    }
     await target.click();
-    this.lastTapAt = Date.now();
+    this.lastTap = { ...spot, time: Date.now() };
   }
 
   tap(name) {
@@ -118,29 +122,16 @@ export class Phone {
     await this.page.context().setOffline(on);
   }
 
-  workerState() {
-    return this.page.evaluate(async () => (await fetch('/ngsw/state')).text());
-  }
-
-  /** A new worker is NORMAL before it has a file, and a degraded one can have them all. */
-  async waitUntilInstalled({ timeout } = {}) {
-    // Looks without asking the worker or the network for anything.
-    const isCopied = () =>
-      this.page.evaluate(async (files) => {
-        const copies = files.map((file) => caches.match(file, { ignoreVary: true }));
-        return (await Promise.all(copies)).every(Boolean);
-      }, builtFiles());
-    await expect.poll(isCopied, { timeout }).toBe(true);
-    await this.page.waitForFunction(() => navigator.serviceWorker.controller);
-    await expect
-      .poll(() => this.workerState(), { timeout })
-      .toMatch(/state: NORMAL.*Latest manifest hash: \w{40}/s);
+  /** A worker takes over a page only once its copy is whole. */
+  async waitUntilInstalled({ timeout = 10_000 } = {}) {
+    const isServed = () => navigator.serviceWorker.controller?.state === 'activated';
+    await expect.poll(() => this.page.evaluate(isServed), { timeout }).toBe(true);
   }
 
   async signIn(learner = 'Maya Lindqvist') {
     if (this.page.url() === 'about:blank') await this.launch();
     await this.tap('Sign in with school account');
-    this.lastTapAt = 0;
+    this.lastTap.time = 0;
     await this.tap(learner);
     await this.isOn('Your progress');
     await expect(this.text(/Loading your rotations|Count not loaded/)).toHaveCount(0);

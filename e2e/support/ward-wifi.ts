@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, request as forward } from 'node:http';
+import { pipeline, Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { API_PATH } from '../../src/rules/api-path';
@@ -20,6 +21,18 @@ export const answer =
 
 export const hang = () => new Promise(() => undefined);
 export const drop = () => Promise.reject(new Error('Dropped'));
+
+/** Sends the service's answer in pieces, and awaits `pause` after each. */
+export const trickle = (bytesEach, pause) => async (askService) => {
+  const reply = await askService();
+  async function* pieces() {
+    for (let start = 0; start < reply.body.length; start += bytesEach) {
+      yield reply.body.subarray(start, start + bytesEach);
+      await pause();
+    }
+  }
+  return { ...reply, body: Readable.from(pieces()) };
+};
 
 /** A gate for a fault to wait at: `arrived` resolves when it does, and `release` lets it on. */
 export function checkpoint() {
@@ -46,7 +59,11 @@ export class WardWifi {
   private faults = [];
   private readonly server = createServer((request, response) => {
     this.handle(request).then(
-      ({ status, headers, body }) => response.writeHead(status, headers).end(body),
+      ({ status, headers, body }) => {
+        response.writeHead(status, headers);
+        if (body instanceof Readable) pipeline(body, response, () => undefined);
+        else response.end(body);
+      },
       () => response.destroy(),
     );
   });
@@ -59,7 +76,7 @@ export class WardWifi {
     return this;
   }
 
-  /** Angular's worker caches all at once on 127.0.0.1, and not under a name, as at a school. */
+  /** Under a name, as at a school, since libraries may treat 127.0.0.1 as a developer's machine. */
   get namedUrl() {
     return this.url.replace('127.0.0.1', 'ward.localhost');
   }

@@ -16,6 +16,9 @@ export async function appFiles(service: FastifyInstance, directory: string): Pro
     },
   });
 
+  // On a 404 here, the worker of releases up to 1.1 deletes its copy before the new one is whole.
+  service.get('/ngsw.json', (_request, reply) => reply.code(503).send());
+
   service.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
     if (wantsPage && !API_PATH.test(request.url)) return reply.sendFile('index.html');
