@@ -16,7 +16,7 @@ const ionicRoot = {
   regex: '^@ionic/angular$',
   message: 'Import each part by its own path, or the whole library lands in the bundle.',
 };
-const moment = { regex: '^moment$', message: 'The app reaches moment through rules/valid-day.ts.' };
+const moment = { regex: '^moment$', message: 'The app reaches moment through rules/days.ts.' };
 const webServer = {
   regex: '(^|/)http/|^@?fastify',
   message: 'Only http/ and the entry points know of the web server.',
@@ -32,7 +32,7 @@ const outsideApp = folders('server', 'e2e');
 const outsideServer = folders('app', 'e2e');
 
 export default defineConfig(
-  { ignores: ['dist', 'android', 'ios', '.angular', 'test-results', 'data'] },
+  { ignores: ['dist', 'android', 'ios', '.angular', 'test-results', 'data', 'e2e/released'] },
   {
     files: ['**/*.{js,ts}'],
     extends: [js.configs.recommended, typescript.configs.recommended],
@@ -63,7 +63,7 @@ export default defineConfig(
     extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
   },
   forbid('src/rules/**/*.ts', folders('app', 'server'), frameworks, moment),
-  forbid('src/rules/valid-day.ts', folders('app', 'server'), frameworks),
+  forbid('src/rules/days.ts', folders('app', 'server'), frameworks),
   forbid('src/server/**/*.ts', outsideServer, capacitor, webServer),
   forbid('src/server/{http/**/*,cli,serve}.ts', outsideServer, capacitor),
   forbid('src/app/**/*.ts', outsideApp, capacitor, http, moment),

@@ -21,31 +21,36 @@ async function axeFaults(page) {
   return violations.flatMap(({ id, nodes }) => nodes.map(({ target }) => `${id}: ${target}`));
 }
 
-const smallTargets = (page) =>
-  page
-    .locator(
-      'ion-button, button:not(.button-native, .calendar-day-padding), select, label.row, .box, .searchbar-input',
-    )
-    .filter({ visible: true })
-    .evaluateAll((targets) =>
-      targets
-        .filter((target) => Math.min(target.offsetWidth, target.offsetHeight) < 44)
-        .map((target) => target.outerHTML.slice(0, 100)),
-    );
+/** A check that looks at nothing would pass. */
+async function shown(page, selector) {
+  const parts = page.locator(selector).filter({ visible: true });
+  expect(await parts.count(), selector).toBeGreaterThan(0);
+  return parts;
+}
 
-const spilledText = (page) =>
-  page
-    .locator('ion-content :is(p, h2, h3, dd, strong, .row, .tag), ion-title h1, ion-button')
-    .filter({ visible: true })
-    .evaluateAll((parts) =>
-      parts
-        .filter(
-          (part) =>
-            part.getBoundingClientRect().right > innerWidth + 1 ||
-            (part.clientWidth > 0 && part.scrollWidth > part.clientWidth + 1),
-        )
-        .map((part) => part.textContent),
-    );
+async function smallTargets(page) {
+  const targets = await shown(
+    page,
+    'ion-button, button:not(.button-native, .calendar-day-padding), select, label.row, .box, .searchbar-input',
+  );
+  return targets.evaluateAll((all) =>
+    all
+      .filter((target) => Math.min(target.offsetWidth, target.offsetHeight) < 44)
+      .map((target) => target.outerHTML.slice(0, 100)),
+  );
+}
+
+async function spilledText(page, selector) {
+  return (await shown(page, selector)).evaluateAll((parts) =>
+    parts
+      .filter(
+        (part) =>
+          part.getBoundingClientRect().right > innerWidth + 1 ||
+          (part.clientWidth > 0 && part.scrollWidth > part.clientWidth + 1),
+      )
+      .map((part) => part.textContent),
+  );
+}
 
 async function settled(phone) {
   await phone.keyboardSettles();
@@ -89,7 +94,9 @@ for (const [mode, userAgent] of Object.entries(MODES)) {
       );
       await tour({ phone, service, wifi }, async (state) => {
         await settled(phone);
-        expect.soft(await spilledText(page), state).toEqual([]);
+        for (const selector of ['h1', 'p, h2, h3, strong, .row, .tag', 'ion-button, main button']) {
+          expect.soft(await spilledText(page, selector), state).toEqual([]);
+        }
       });
     });
   });

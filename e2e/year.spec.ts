@@ -30,6 +30,8 @@ test('Home leads with the current rotations, and tells two blocks of one name ap
   await phone.openList();
   await page.getByLabel('Rotation').selectOption('Internal Medicine, 31 Aug – 23 Oct 2026');
   await expect(page.getByRole('listitem')).toHaveCount(5);
+  await expect(page.locator('label')).toHaveText(['Rotation', 'Status']);
+  await expect(page.locator('.filters > div')).toHaveText('Rotation 31 Aug – 23 Oct 2026');
   await page.getByLabel('Rotation').selectOption('Paediatrics');
   await expect(page.getByRole('listitem')).toHaveCount(4);
 });
@@ -142,6 +144,45 @@ test('an English line after an Arabic one keeps its own direction', async ({ pho
   });
   expect(start).toBe(left);
   expect(mark).toBeGreaterThan(start);
+});
+
+test('an Arabic name does not reorder the words beside it', async ({ phone, service }) => {
+  const name = 'أحمد حسن';
+  /** Where each of the parts begins on the screen, in a line of text. */
+  const readsInOrder = async (line, parts) => {
+    const edges = await line.evaluate((element, parts) => {
+      const texts = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+      const found = {};
+      while (texts.nextNode()) {
+        for (const part of parts.filter((one) => texts.currentNode.data.includes(one))) {
+          const range = new Range();
+          range.setStart(texts.currentNode, texts.currentNode.data.indexOf(part));
+          range.setEnd(texts.currentNode, range.startOffset + part.length);
+          found[part] = range.getBoundingClientRect().left;
+        }
+      }
+      return parts.map((part) => found[part]);
+    }, parts);
+    expect(edges[0]).toBeLessThan(edges[1]);
+  };
+  await service.importRoster({
+    'observers.csv': (text) => `${text}obs-09,${name},حسن,faculty,med-1`,
+    'rotations.csv': (text) => text.replace('Internal Medicine', '3 Internal Medicine'),
+    'encounter-types.csv': (text) => `${text}med-ar,med-1,فحص,other`,
+  });
+  await phone.signIn();
+  await phone.handOver({ observer: name });
+  await phone.cancelObserverMode();
+  await phone.openList();
+  await readsInOrder(phone.text(name), [name, '3']);
+  await phone.tap('Back');
+  await phone.handOver({ observer: name, type: 'فحص' });
+  await phone.cancelObserverMode();
+  await phone.openRecord('Admission history');
+  await phone.tap('Delete');
+  await phone.answer('Delete');
+  await phone.launch();
+  await readsInOrder(phone.text(name), ['فحص', name]);
 });
 
 test.describe('on an iPhone', () => {

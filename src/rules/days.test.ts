@@ -1,6 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { formatDay, formatDayAndTime, formatSpan, today } from './days';
-import { isDay } from './valid-day';
+import { formatDay, formatDayAndTime, formatSpan, isDay, today } from './days';
 
 afterEach(() => {
   vi.unstubAllEnvs();

@@ -1,29 +1,29 @@
-// Home shows dates, so these do without moment and Intl, each of which slows the app's start.
+import moment from 'moment';
 import type { Rotation } from './roster';
 
-const MONTHS = `January February March April May June July
-  August September October November December`.split(/\s+/);
+export const ISO_DAY = 'YYYY-MM-DD';
 
-const twoDigits = (number: number): string => String(number).padStart(2, '0');
+export function isDay(text: string): boolean {
+  return moment.utc(text, ISO_DAY, true).isValid();
+}
 
-/** The device's date. */
+/** By this machine's clock and time zone. */
 export function today(): string {
-  const now = new Date();
-  return `${now.getFullYear()}-${twoDigits(now.getMonth() + 1)}-${twoDigits(now.getDate())}`;
+  return moment().format(ISO_DAY);
 }
 
 /** A day reads the same in every time zone. An instant reads as the device's date at the time. */
-export function formatDay(dayOrInstant: string, monthLetters?: number): string {
-  const date = new Date(dayOrInstant.length > 10 ? dayOrInstant : `${dayOrInstant}T12:00`);
-  const month = MONTHS[date.getMonth()]?.slice(0, monthLetters);
-  return `${date.getDate()} ${month} ${date.getFullYear()}`;
+export function formatDay(dayOrInstant: string): string {
+  return moment(dayOrInstant).format('D MMMM YYYY');
 }
 
 export function formatDayAndTime(instant: string): string {
-  return `${formatDay(instant)}, ${new Date(instant).toTimeString().slice(0, 5)}`;
+  return moment(instant).format('D MMMM YYYY, HH:mm');
 }
 
 export function formatSpan({ startDate, endDate }: Rotation): string {
-  const end = formatDay(endDate, 3);
-  return `${formatDay(startDate, 3).replace(end.slice(-5), '')} – ${end}`;
+  const start = moment(startDate);
+  const end = moment(endDate);
+  const startFormat = start.isSame(end, 'year') ? 'D MMM' : 'D MMM YYYY';
+  return `${start.format(startFormat)} – ${end.format('D MMM YYYY')}`;
 }

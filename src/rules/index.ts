@@ -1,4 +1,3 @@
-// Leaves out submission.ts and valid-day.ts, which would bring moment to the first screen.
 export * from './days';
 export * from './name-search';
 export * from './names';
@@ -7,4 +6,5 @@ export * from './progress';
 export * from './refusals';
 export * from './roster';
 export * from './status';
+export * from './submission';
 export * from './text-limits';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
+import { isDay } from './days';
 import { STATUSES } from './observation';
 import { ActionPlan, CompleteFeedback } from './text-limits';
-import { isDay } from './valid-day';
 
 const Text = v.string('Must be text');
 const Id = v.pipe(Text, v.nonEmpty('Required'));

@@ -16,7 +16,15 @@ ion-content {
   overflow-wrap: anywhere;
 }
 
-app-page > footer {
+ion-title [subtitle] {
+  color: var(--muted);
+  font-size: 0.8em;
+  font-weight: 400;
+  white-space: normal;
+  overflow-wrap: anywhere;
+}
+
+app-page > ion-footer {
   display: grid;
   gap: 4px;
   padding: 12px var(--gutter-end) calc(8px + var(--ion-safe-area-bottom, 0px)) var(--gutter-start);
@@ -46,7 +54,7 @@ ion-button[fill='clear'] {
   font-weight: 500;
 }
 
-app-page > header ion-button {
+ion-toolbar ion-button {
   font-size: min(1.0625rem, 22px);
 }
 

@@ -10,25 +10,26 @@ const Entry = v.object({ format: v.literal(FORMAT), value: v.unknown() });
 export const SPARE = 'spare/';
 
 export class DeviceStorage {
-  private lastTask: Promise<unknown> = Promise.resolve();
   private erased = false;
 
   constructor(
     private readonly preferences: Pick<PreferencesPlugin, 'get' | 'set' | 'remove' | 'keys'>,
     private readonly keysChangedElsewhere: Observable<string>,
     private readonly prefix = '',
+    /** Shared by all parts, so that a learner's writes stay in order across sign-ins. */
+    private readonly queue: { last: Promise<unknown> } = { last: Promise.resolve() },
   ) {}
 
   /** One learner's part of the storage. Nothing read or written through it is another's. */
   ofLearner(id: string): DeviceStorage {
     const prefix = `learner:${encodeURIComponent(id)}/`;
-    return new DeviceStorage(this.preferences, this.keysChangedElsewhere, prefix);
+    return new DeviceStorage(this.preferences, this.keysChangedElsewhere, prefix, this.queue);
   }
 
   /** Storage has no transactions, so tasks that read and then write take turns. */
   inTurn<T>(task: () => Promise<T>): Promise<T> {
-    const result = this.lastTask.then(task);
-    this.lastTask = result.catch(() => undefined);
+    const result = this.queue.last.then(task);
+    this.queue.last = result.catch(() => undefined);
     return result;
   }
 
@@ -61,11 +62,7 @@ export class DeviceStorage {
       await this.preferences.set(entry);
     } catch (error) {
       if (key.startsWith(SPARE) || !isStorageFull(error)) throw error;
-      // Any learner's spare copies give way.
-      const spares = (await this.preferences.keys()).keys.filter((one) =>
-        one.includes(`/${SPARE}`),
-      );
-      await Promise.all(spares.map((spare) => this.preferences.remove({ key: spare })));
+      await this.dropEveryLearnersSpares();
       await this.preferences.set(entry);
     }
   }
@@ -83,9 +80,16 @@ export class DeviceStorage {
   /** Also refuses later writes, so that a late reply leaves nothing behind. */
   async erase(): Promise<void> {
     this.erased = true;
-    await this.inTurn(async () =>
-      Promise.all((await this.list('')).map((key) => this.remove(key))),
-    );
+    await this.inTurn(async () => {
+      const keys = await this.list('');
+      await Promise.all(keys.map((key) => this.remove(key)));
+    });
+  }
+
+  private async dropEveryLearnersSpares(): Promise<void> {
+    const { keys } = await this.preferences.keys();
+    const spares = keys.filter((key) => key.includes(`/${SPARE}`));
+    await Promise.all(spares.map((key) => this.preferences.remove({ key })));
   }
 }
 

@@ -58,7 +58,7 @@ export async function createService(parts: ServiceParts): Promise<FastifyInstanc
     await authenticate(api, sessions);
     await limitRate(api);
     if (school instanceof DemoSchool) demoPage(api, roster);
-    signInRoutes(api, broker, sessions);
+    await api.register((signIn) => signInRoutes(signIn, broker, sessions));
     submitRoute(api, records, new SharedCommit(database));
     await api.register((reads) => readRoutes(reads, roster, records));
   });

@@ -1,3 +1,4 @@
+import cookie from '@fastify/cookie';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import { RETURN_ADDRESSES } from '../../rules/return-addresses';
@@ -11,13 +12,24 @@ import { escapeHtml, sendPage } from './pages';
 const Text = v.string('Must be text');
 const Exchange = v.object({ code: Text, code_verifier: Text }, 'Required');
 
-export function signInRoutes(api: FastifyInstance, broker: SignInBroker, sessions: Sessions): void {
+/** Tells the callback whose session the web app holds. Without a signed token it opens nothing. */
+const SESSION_COOKIE = 'feedback-session';
+
+export async function signInRoutes(
+  api: FastifyInstance,
+  broker: SignInBroker,
+  sessions: Sessions,
+): Promise<void> {
+  await api.register(cookie, {
+    parseOptions: { path: '/auth/callback', httpOnly: true, sameSite: 'lax', secure: 'auto' },
+  });
+
   api.get('/auth/ping', () => ({ ready: true }));
 
   api.get('/auth/start', async (request, reply) => {
     const app = parseOrRefuse(AppRequest, request.query, 400);
     // The web app asks only when nobody is signed in, and a sign-out made offline never came here.
-    if (app.redirect_uri === RETURN_ADDRESSES.web) noteBrowserSession(reply, '');
+    if (app.redirect_uri === RETURN_ADDRESSES.web) reply.clearCookie(SESSION_COOKIE);
     const schoolPage = await orLogFailure(request, broker.start(app));
     return schoolPage ? reply.redirect(schoolPage) : returnToApp(reply, app, null);
   });
@@ -29,7 +41,8 @@ export function signInRoutes(api: FastifyInstance, broker: SignInBroker, session
     const wayBack = returnAddressOf(state);
 
     // After Back, or from an older tab, the web app would open on its present session regardless.
-    const present = wayBack === RETURN_ADDRESSES.web && sessions.find(browserSession(request));
+    const sessionId = request.cookies[SESSION_COOKIE] ?? '';
+    const present = wayBack === RETURN_ADDRESSES.web && sessions.find(sessionId);
     if (present) {
       const learnerId = await orLogFailure(request, broker.learnerFrom(answer, state));
       if (learnerId === present.learnerId) return reply.redirect('/');
@@ -49,7 +62,7 @@ export function signInRoutes(api: FastifyInstance, broker: SignInBroker, session
     const user = broker.redeem(code, code_verifier);
     if (!user) throw new Refusal(400, 'code: Unknown, used, expired or not yours', 'code');
     const session = sessions.begin(user.id);
-    noteBrowserSession(reply, session.id);
+    reply.setCookie(SESSION_COOKIE, session.id, { maxAge: SESSION_SECONDS });
     return { token: tokenFor(api, session, user) };
   });
 
@@ -57,17 +70,6 @@ export function signInRoutes(api: FastifyInstance, broker: SignInBroker, session
     sessions.end(sessionOf(request).id);
     return reply.code(204).send();
   });
-}
-
-/** Tells the callback whose session the web app holds. Without a signed token it opens nothing. */
-function noteBrowserSession(reply: FastifyReply, id: string): void {
-  const limits = `Path=/auth/callback; Max-Age=${SESSION_SECONDS}; HttpOnly; SameSite=Lax`;
-  const secure = reply.request.protocol === 'https' ? '; Secure' : '';
-  reply.header('set-cookie', `feedback-session=${id}; ${limits}${secure}`);
-}
-
-function browserSession({ headers }: FastifyRequest): string {
-  return /(?:^|; )feedback-session=([\w-]+)/.exec(headers.cookie ?? '')?.[1] ?? '';
 }
 
 function orLogFailure(request: FastifyRequest, step: Promise<string>): Promise<string | null> {

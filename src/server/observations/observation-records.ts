@@ -1,7 +1,6 @@
 import type { Statement } from 'better-sqlite3';
 import * as v from 'valibot';
-import { accept, Observation, REFUSALS } from '../../rules';
-import { Submission } from '../../rules/submission';
+import { accept, Observation, REFUSALS, Submission } from '../../rules';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
 import { parseOrRefuse, Refusal } from '../refusal';

@@ -70,7 +70,7 @@ export function day(order: DateOrder | undefined): Cell<string> {
       (days) => days.length < 2,
       // Excel would turn YYYY-MM-DD back into the same digits, but it keeps a month's name.
       ({ input }) =>
-        `could be ${input.map((one) => formatDay(one)).join(' or ')}, and the other dates do not settle it; write the month as a word`,
+        `could be ${input.map(formatDay).join(' or ')}, and the other dates do not settle it; write the month as a word`,
     ),
     v.transform((days) => days.join()),
   );

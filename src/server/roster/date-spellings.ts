@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { isDay } from '../../rules/valid-day';
+import { isDay, ISO_DAY } from '../../rules';
 
 const YEAR_FIRST = ['YYYY M D', 'YYYYMMDD', 'YYYY MMM D'];
 const YEAR_LAST = ['D M', 'M D', 'D MMM', 'D MMMM', 'MMM D', 'MMMM D'];
@@ -31,7 +31,7 @@ export function possibleDays(spelling: string, order?: DateOrder): string[] {
     // Strict parsing takes a day or month only without its leading zero.
     .map((part, index) => (index < 2 || /^\d{4}/.test(spelling) ? part.replace(/^0/, '') : part));
   const readings = SPELLINGS.map((format) => moment.utc(parts.join(' '), format, true));
-  const days = readings.filter((day) => day.isValid()).map((day) => day.format('YYYY-MM-DD'));
+  const days = readings.filter((day) => day.isValid()).map((day) => day.format(ISO_DAY));
   // SPELLINGS has the day before the month first.
   if (order === 'day first') return days.slice(0, 1);
   return order === 'month first' ? days.slice(-1) : [...new Set(days)];

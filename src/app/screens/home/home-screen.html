@@ -1,5 +1,7 @@
-@let account = 'Signed in as ' + workspace.user().displayName;
-<app-page heading="Your progress" refreshable [subheading]="account" [hasBack]="false">
+<app-page heading="Your progress" refreshable [hasBack]="false">
+  <p subtitle>
+    Signed in as <bdi>{{ workspace.user().displayName }}</bdi>
+  </p>
   <app-unfinished-work (opened)="open($event)" />
 
   @for (section of sections(); track section.phase) {
@@ -18,10 +20,10 @@
   <p class="footnote">Check requirements on the school portal</p>
   <app-sign-out-button />
 
-  <footer>
+  <ion-footer class="ion-no-border">
     <ion-button expand="block" [disabled]="!sections().length" (click)="open('/start')">
       Start observation
     </ion-button>
     <ion-button fill="clear" (click)="open('/my-observations')">My observations</ion-button>
-  </footer>
+  </ion-footer>
 </app-page>

@@ -1,6 +1,7 @@
 import { Component, computed, inject } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { IonButton } from '@ionic/angular/ion-button';
+import { IonFooter } from '@ionic/angular/ion-footer';
 import { NavController } from '@ionic/angular/nav-controller';
 import { interval, map, merge } from 'rxjs';
 import { phaseOf, today } from '../../../rules';
@@ -20,7 +21,7 @@ const SECTIONS = [
 
 @Component({
   selector: 'app-home',
-  imports: [IonButton, Page, RotationCard, SignOutButton, UnfinishedWork],
+  imports: [IonButton, IonFooter, Page, RotationCard, SignOutButton, UnfinishedWork],
   templateUrl: './home-screen.html',
 })
 export class HomeScreen {

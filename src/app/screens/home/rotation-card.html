@@ -1,6 +1,8 @@
 @let own = progress();
 <div class="spread">
-  <h3>{{ rotation().name }}</h3>
+  <h3>
+    <bdi>{{ rotation().name }}</bdi>
+  </h3>
   @if (showsCount()) {
     <strong class="count">{{ own.completed }} / {{ own.required }}</strong>
   }

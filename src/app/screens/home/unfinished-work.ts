@@ -2,7 +2,7 @@ import { Component, computed, output } from '@angular/core';
 import { isLost, isUnfinished } from '../../../rules';
 import { injectWorkspace } from '../../records/workspaces';
 import { RowText } from '../parts/page/row-text';
-import { tally } from '../parts/words';
+import { joined, tally } from '../parts/words';
 
 /** What exists only on this device and waits for the learner. */
 @Component({
@@ -33,7 +33,7 @@ export class UnfinishedWork {
       const heading = `${others.length + 1} observations do not count yet`;
       return { heading, detail: tally(this.records()), address: '/my-observations' };
     }
-    const detail = `${record.encounterTypeName} · ${record.observerName}`;
+    const detail = joined(record.encounterTypeName, record.observerName);
     if (record.status === 'FeedbackGiven') {
       return { heading: 'Write your action plan', detail, address: `/plan/${record.id}` };
     }

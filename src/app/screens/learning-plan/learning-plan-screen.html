@@ -6,11 +6,13 @@
   } @else if (editing) {
     @if (current.serverError; as reason) {
       <p appTakesFocus class="notice bad" role="alert">
-        <strong>{{ reason }}</strong> {{ adviceOnRejection(reason) }}
+        <strong>{{ reason }}</strong> {{ words.adviceOnRejection(reason) }}
       </p>
     }
-    <p class="secondary">{{ current.rotationName }} · {{ current.encounterTypeName }}</p>
-    <h2>Feedback from {{ current.observerName }}</h2>
+    <p class="secondary">{{ words.joined(current.rotationName, current.encounterTypeName) }}</p>
+    <h2>
+      Feedback from <bdi>{{ current.observerName }}</bdi>
+    </h2>
     <app-feedback-view [feedback]="current" />
 
     @let controls = form.controls;

@@ -9,7 +9,7 @@ import { textControl, TextField } from '../parts/forms/text-field';
 import { FeedbackView } from '../parts/observation/feedback-view';
 import { Page } from '../parts/page/page';
 import { TakesFocus } from '../parts/page/takes-focus';
-import { adviceOnRejection } from '../parts/words';
+import * as words from '../parts/words';
 import { SubmitConfirmation } from './submit-confirmation';
 import { TargetDate } from './target-date';
 
@@ -27,7 +27,7 @@ export class LearningPlanScreen implements OnInit {
 
   protected readonly record = computed(() => this.workspace.record(this.id()));
   protected readonly awaitsPlan = awaitsPlan;
-  protected readonly adviceOnRejection = adviceOnRejection;
+  protected readonly words = words;
   protected readonly autosave = inject(Autosave);
   protected readonly attempted = signal(false);
   protected readonly form = new FormGroup({

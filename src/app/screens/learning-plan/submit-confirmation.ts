@@ -7,8 +7,8 @@ import { checkmarkCircle, cloudUploadOutline } from 'ionicons/icons';
 import { timer } from 'rxjs';
 import type { Summary } from '../../../rules';
 import { injectWorkspace } from '../../records/workspaces';
-import { TROUBLES } from '../../school/trouble';
 import { TakesFocus } from '../parts/page/takes-focus';
+import { isolated, TROUBLES } from '../parts/words';
 
 /** On a working network the answer comes within this, and "when online" would only flash by. */
 const USUAL_SEND_MS = 800;
@@ -42,7 +42,7 @@ export class SubmitConfirmation {
     return delayed ? 'Saved, will send when online' : 'Saved, sending…';
   });
   protected readonly detail = computed(() => {
-    if (this.sent()) return `It now counts toward ${this.record().rotationName}.`;
+    if (this.sent()) return `It now counts toward ${isolated(this.record().rotationName)}.`;
     const trouble = this.trouble();
     const cause = trouble ? `${TROUBLES[trouble]}. ` : '';
     return `${cause}Until it is sent, it is only on this device and does not count.`;

@@ -2,8 +2,7 @@ import { Component, input, signal } from '@angular/core';
 import type { FormControl } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonDatetime } from '@ionic/angular/ion-datetime';
-import { formatDay, today } from '../../../rules';
-import { isDay } from '../../../rules/valid-day';
+import { formatDay, isDay, today } from '../../../rules';
 
 const YEARS_AHEAD = 2;
 

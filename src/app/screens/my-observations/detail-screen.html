@@ -3,12 +3,16 @@
     <!-- Focusable, so that a keyboard can scroll a page that has no controls. -->
     <article tabindex="0" aria-label="Observation">
       <div class="spread">
-        <span class="secondary">{{ one.rotationName }}</span>
-        <span class="tag" [class]="one.status">{{ words.label(one.status) }}</span>
+        <bdi class="secondary">{{ one.rotationName }}</bdi>
+        <span class="tag" [class]="one.status">{{ words.LABELS[one.status] }}</span>
       </div>
-      <h2>{{ one.encounterTypeName }}</h2>
+      <h2>
+        <bdi>{{ one.encounterTypeName }}</bdi>
+      </h2>
       <p class="facts">
-        Observer: {{ one.observerName }}
+        <span
+          >Observer: <bdi>{{ one.observerName }}</bdi></span
+        >
         <span class="secondary">Observed {{ words.formatDayAndTime(one.createdAt) }}</span>
         @if (one.submittedAt; as sent) {
           <span class="secondary">Sent {{ words.formatDayAndTime(sent) }}</span>
@@ -49,13 +53,13 @@
   }
 
   @if (unfinished(); as record) {
-    <footer>
+    <ion-footer class="ion-no-border">
       @if (!isLost(record)) {
         <ion-button expand="block" (click)="resume()">
           {{ record.status === 'Rejected' ? 'Edit action plan' : 'Resume' }}
         </ion-button>
       }
       <ion-button fill="clear" class="bad" (click)="delete(page)">Delete</ion-button>
-    </footer>
+    </ion-footer>
   }
 </app-page>

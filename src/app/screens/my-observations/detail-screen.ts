@@ -1,6 +1,7 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import { IonButton } from '@ionic/angular/ion-button';
+import { IonFooter } from '@ionic/angular/ion-footer';
 import { NavController } from '@ionic/angular/nav-controller';
 import { switchAll } from 'rxjs';
 import { isLost, isUnfinished, resume } from '../../../rules';
@@ -20,7 +21,7 @@ const DELETE = {
 
 @Component({
   selector: 'app-observation-detail',
-  imports: [FeedbackView, IonButton, Page],
+  imports: [FeedbackView, IonButton, IonFooter, Page],
   providers: [Autosave],
   templateUrl: './detail-screen.html',
 })

@@ -1,14 +1,15 @@
+/* One under the other, since a block's name and dates need the whole width. */
 .filters {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 8px;
+  display: grid;
+  gap: 4px;
   margin-bottom: 16px;
 }
 
 select {
-  flex: 1 1 8.5rem;
-  width: 8.5rem;
+  width: 100%;
+  min-width: 0;
   height: max(44px, 2.4em);
+  margin-bottom: 4px;
   /* A clear border, since padding does not move the browser's arrow. */
   border: 6px solid transparent;
   box-shadow: 0 0 0 1px var(--field-line);

@@ -23,14 +23,14 @@ export class ListScreen {
   /** Also those that have left the roster but still have observations. Namesakes show dates. */
   protected readonly rotations = computed(() => {
     const listed = this.workspace.rotations() ?? [];
-    const all = listed.map((one) => ({ id: one.id, name: one.name, when: words.formatSpan(one) }));
-    for (const { rotationId: id, rotationName: name, createdAt } of this.workspace.observations()) {
-      if (!all.some((one) => one.id === id))
-        all.push({ id, name, when: words.formatDay(createdAt) });
+    const all = listed.map((one) => ({ id: one.id, name: one.name, dates: words.formatSpan(one) }));
+    for (const { rotationId, rotationName, createdAt } of this.workspace.observations()) {
+      if (all.some(({ id }) => id === rotationId)) continue;
+      all.push({ id: rotationId, name: rotationName, dates: words.formatDay(createdAt) });
     }
-    return all.map(({ id, name, when }) => {
+    return all.map(({ id, name, dates }) => {
       const hasNamesake = all.some((other) => other.name === name && other.id !== id);
-      return { id, label: hasNamesake ? `${name}, ${when}` : name };
+      return { id, dates, label: hasNamesake ? `${words.isolated(name)}, ${dates}` : name };
     });
   });
 
@@ -38,6 +38,10 @@ export class ListScreen {
     source: this.rotations,
     computation: (all, previous) => all.find(({ id }) => id === previous?.value)?.id ?? '',
   });
+  /** Shown beside the label too, since a narrow box cuts them off. */
+  protected readonly chosenDates = computed(
+    () => this.rotations().find(({ id }) => id === this.rotationFilter())?.dates,
+  );
   protected readonly statusFilter = signal('');
 
   protected readonly matches = new Paging(
@@ -52,6 +56,7 @@ export class ListScreen {
 
   /** The time tells two unfinished records of one day apart. */
   protected observed(summary: Summary): string {
-    return (isUnfinished(summary) ? words.formatDayAndTime : words.formatDay)(summary.createdAt);
+    const format = isUnfinished(summary) ? words.formatDayAndTime : words.formatDay;
+    return format(summary.createdAt);
   }
 }

@@ -1,7 +1,7 @@
 @let draft = record();
 @let needsAnother = draft && needsAnotherObserver(draft);
 <app-page heading="Observer Mode" [hasBack]="false">
-  <ion-button tool fill="clear" (click)="cancel()">Cancel</ion-button>
+  <ion-button slot="end" fill="clear" (click)="cancel()">Cancel</ion-button>
 
   @if (needsAnother) {
     <h2 appTakesFocus>Choose a different observer</h2>
@@ -19,7 +19,7 @@
     @let learner = workspace.user().displayName;
     <p appTakesFocus class="banner">
       Observer: <bdi>{{ draft.observerName }}</bdi> – feedback for <bdi>{{ learner }}</bdi>,
-      {{ draft.encounterTypeName }}
+      {{ words.isolated(draft.encounterTypeName) }}
     </p>
     <p class="secondary">
       No grade. Type or use keyboard dictation. The learner and the programme office read it.
@@ -39,7 +39,7 @@
     @if (shown) {
       @for (domain of domains; track domain) {
         @let box = controls.domainComments.controls[domain];
-        <app-text-field [label]="words.label(domain)" [control]="box" [attempted]="attempted" />
+        <app-text-field [label]="words.LABELS[domain]" [control]="box" [attempted]="attempted" />
       }
     }
 
@@ -78,10 +78,10 @@
   }
 
   @if (needsAnother && otherObservers().length > 0) {
-    <footer>
+    <ion-footer class="ion-no-border">
       <ion-button expand="block" [disabled]="!replacement()" (click)="replaceObserver()">
         Continue with this observer
       </ion-button>
-    </footer>
+    </ion-footer>
   }
 </app-page>

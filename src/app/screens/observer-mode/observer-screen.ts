@@ -1,6 +1,7 @@
 import { Component, computed, inject, input, OnDestroy, OnInit, signal } from '@angular/core';
 import { ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
+import { IonFooter } from '@ionic/angular/ion-footer';
 import { IonInput } from '@ionic/angular/ion-input';
 import * as rules from '../../../rules';
 import { setPageIsDark } from '../../device/shell';
@@ -20,6 +21,7 @@ import { FeedbackForm } from './feedback-form';
   imports: [
     FieldFault,
     IonButton,
+    IonFooter,
     IonInput,
     ObserverPicker,
     Page,
@@ -91,9 +93,10 @@ export class ObserverScreen implements OnInit, OnDestroy {
   }
 
   protected async cancel(): Promise<void> {
+    const learner = words.isolated(this.workspace.user().displayName);
     const confirmed = await this.confirmation.ask(() => ({
       header: 'Leave Observer Mode?',
-      message: `What you wrote stays as a draft, to finish later. Hand the device back to ${this.workspace.user().displayName}.`,
+      message: `What you wrote stays as a draft, to finish later. Hand the device back to ${learner}.`,
       decline: 'Keep writing',
       accept: 'Leave',
     }));

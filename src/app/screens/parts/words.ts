@@ -12,10 +12,34 @@ const RESTORABLE: ReadonlyMap<string, string> = new Map([
   [REFUSALS.rotation, 'the rotation'],
 ]);
 
-/** "criticalAppraisal" reads "Critical appraisal". */
-export function label(key: Domain | Role | Status): string {
-  const rest = key.slice(1).replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
-  return key.charAt(0).toUpperCase() + rest;
+export const LABELS: Readonly<Record<Domain | Role | Status, string>> = {
+  history: 'History',
+  examination: 'Examination',
+  procedure: 'Procedure',
+  communication: 'Communication',
+  criticalAppraisal: 'Critical appraisal',
+  other: 'Other',
+
+  faculty: 'Faculty',
+  resident: 'Resident',
+  nurse: 'Nurse',
+
+  Draft: 'Draft',
+  FeedbackGiven: 'Feedback given',
+  Queued: 'Queued',
+  Submitted: 'Submitted',
+  Rejected: 'Rejected',
+};
+
+const NON_LATIN_LETTER = /(?!\p{sc=Latn})\p{L}/u;
+
+/** As `<bdi>` does, keeps a right-to-left name from reordering the words around it. */
+export function isolated(name: string): string {
+  return NON_LATIN_LETTER.test(name) ? `\u2068${name}\u2069` : name;
+}
+
+export function joined(...names: string[]): string {
+  return names.map(isolated).join(' · ');
 }
 
 export function counted(count: number, noun: string): string {

@@ -19,13 +19,15 @@
       }
     </ul>
   } @else if (!type) {
-    <p class="secondary">Step 2 of 3 · {{ picked.name }}</p>
+    <p class="secondary">
+      Step 2 of 3 · <bdi>{{ picked.name }}</bdi>
+    </p>
     <h2 appTakesFocus>Which encounter?</h2>
     <ul class="group">
       @for (type of picked.encounterTypes; track type.id) {
         <li>
           <button class="row" (click)="pickEncounterType(type.id)">
-            <app-row-text [heading]="type.name" [detail]="words.label(type.domain)" />
+            <app-row-text [heading]="type.name" [detail]="words.LABELS[type.domain]" />
           </button>
         </li>
       } @empty {
@@ -33,16 +35,16 @@
       }
     </ul>
   } @else {
-    <p class="secondary">Step 3 of 3 · {{ picked.name }} · {{ type.name }}</p>
+    <p class="secondary">Step 3 of 3 · {{ words.joined(picked.name, type.name) }}</p>
     <h2 appTakesFocus>Who is observing?</h2>
     <app-observer-picker [observers]="picked.observers" [(chosen)]="observer" />
   }
 
   @if (type) {
-    <footer>
+    <ion-footer class="ion-no-border">
       <ion-button expand="block" [disabled]="!encounter()" (click)="handOver()">
         Hand device to observer
       </ion-button>
-    </footer>
+    </ion-footer>
   }
 </app-page>

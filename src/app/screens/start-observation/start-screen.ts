@@ -1,5 +1,6 @@
 import { Component, computed, inject, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
+import { IonFooter } from '@ionic/angular/ion-footer';
 import { Observer, startDraft } from '../../../rules';
 import { injectWorkspace } from '../../records/workspaces';
 import { Autosave } from '../parts/forms/autosave';
@@ -12,7 +13,7 @@ import * as words from '../parts/words';
 
 @Component({
   selector: 'app-start-observation',
-  imports: [IonButton, ObserverPicker, Page, RowText, TakesFocus],
+  imports: [IonButton, IonFooter, ObserverPicker, Page, RowText, TakesFocus],
   providers: [Autosave],
   templateUrl: './start-screen.html',
 })

@@ -21,7 +21,7 @@ export class FeedbackView {
     return [
       { label: 'What went well', text: wentWell, tone: 'good' },
       { label: 'What to improve', text: toImprove, tone: 'waiting' },
-      ...DOMAINS.map((key) => ({ label: words.label(key), text: domainComments[key], tone: '' })),
+      ...DOMAINS.map((key) => ({ label: words.LABELS[key], text: domainComments[key], tone: '' })),
     ].filter(({ text }) => text?.trim());
   });
 }

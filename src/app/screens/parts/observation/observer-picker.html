@@ -15,7 +15,7 @@
   } @else {
     <div class="group" role="radiogroup" aria-label="Observer">
       @for (observer of matches.shown(); track observer.id) {
-        @let role = words.label(observer.role) + (recent().includes(observer) ? ' · Recent' : '');
+        @let role = words.LABELS[observer.role] + (recent().includes(observer) ? ' · Recent' : '');
         <label class="row">
           <app-row-text [heading]="observer.fullName" [detail]="role" />
           <input

@@ -1,34 +1,40 @@
-header {
-  display: flex;
-  align-items: center;
-  min-height: calc(56px + var(--ion-safe-area-top, 0px));
-  padding-top: var(--ion-safe-area-top, 0);
-  padding-inline: calc(var(--gutter-start) - 16px) calc(var(--gutter-end) - 10px);
+ion-toolbar {
+  --background: var(--ground);
+  --min-height: 55px;
+  --padding-start: calc(var(--gutter) - 16px);
+  --padding-end: calc(var(--gutter) - 10px);
   border-bottom: 1px solid var(--line);
-  background: var(--ground);
 }
 
 /* The bar's text grows only as far as the platform's own bars let it. */
-hgroup {
-  flex: 1;
-  min-width: 0;
+ion-title {
   font-size: min(1.1875rem, 24px, 6vw);
+  letter-spacing: 0;
 }
 
-hgroup:first-child {
-  padding: 6px 0 6px 16px;
+ion-title.ios {
+  padding-inline: 48px;
+}
+
+ion-title.md {
+  padding-inline: 0;
+}
+
+ion-title.md:first-child {
+  padding-inline-start: 16px;
+}
+
+/* A subtitle may wrap, and the bar cannot grow around a title that iOS centres. */
+ion-title:has([subtitle]) {
+  position: static;
+  padding: 4px 0 4px 16px;
+  text-align: start;
 }
 
 h1 {
   margin: 0;
   font-size: inherit;
   font-weight: 700;
-}
-
-hgroup p {
-  color: var(--muted);
-  font-size: 0.8em;
-  overflow-wrap: anywhere;
 }
 
 ion-icon {

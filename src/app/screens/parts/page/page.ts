@@ -1,7 +1,10 @@
 import { booleanAttribute, Component, DestroyRef, ElementRef, inject, input } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
+import { IonHeader } from '@ionic/angular/ion-header';
 import { IonIcon } from '@ionic/angular/ion-icon';
+import { IonTitle } from '@ionic/angular/ion-title';
+import { IonToolbar } from '@ionic/angular/ion-toolbar';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Platform } from '@ionic/angular/platform';
 import { chevronBack, refreshOutline } from 'ionicons/icons';
@@ -10,10 +13,19 @@ import { Autosave } from '../forms/autosave';
 import { DeviceNotices } from './device-notices';
 import { PullToRefresh } from './pull-to-refresh';
 
-/** The frame of each signed-in screen. It takes a `[tool]` for its bar and a `footer`. */
+/** The frame of each signed-in screen. It takes a `[subtitle]`, a `[slot=end]` and an `ion-footer`. */
 @Component({
   selector: 'app-page',
-  imports: [DeviceNotices, IonButton, IonContent, IonIcon, PullToRefresh],
+  imports: [
+    DeviceNotices,
+    IonButton,
+    IonContent,
+    IonHeader,
+    IonIcon,
+    IonTitle,
+    IonToolbar,
+    PullToRefresh,
+  ],
   templateUrl: './page.html',
   styleUrl: './page.css',
   host: { class: 'ion-page' },
@@ -22,7 +34,6 @@ export class Page {
   private readonly navigation = inject(NavController);
 
   readonly heading = input.required<string>();
-  readonly subheading = input('');
   readonly hasBack = input(true);
   readonly refreshable = input(false, { transform: booleanAttribute });
   /** For a screen with steps: goes back one, and says whether there was one to go back to. */

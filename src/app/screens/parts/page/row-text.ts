@@ -4,7 +4,9 @@ import { Component, input } from '@angular/core';
 @Component({
   selector: 'app-row-text',
   template: `
-    <strong>{{ heading() }}</strong>&ngsp; <span class="secondary">{{ detail() }}</span>&ngsp;
+    <strong
+      ><bdi>{{ heading() }}</bdi></strong
+    >&ngsp; <span class="secondary">{{ detail() }}</span>&ngsp;
     <ng-content />
   `,
   host: { class: 'row-text' },
