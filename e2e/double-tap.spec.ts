@@ -52,12 +52,28 @@ for (const gapMs of [150, 350]) {
       expect(await phone.storedRecords()).toMatchObject([{ status: 'FeedbackGiven' }]);
     });
 
+    test('Back goes back twice', async ({ phone }) => {
+      await phone.signIn();
+      await phone.choose();
+      await doubleTap(phone, phone.button('Back'), gapMs);
+      await phone.sees('Which rotation?');
+    });
+
+    test('a wrong surname costs one try', async ({ phone }) => {
+      await phone.signIn();
+      await phone.handOver();
+      await phone.writeFeedback({ surname: 'Chen' });
+      await doubleTap(phone, phone.button('Hand back to learner'), gapMs);
+      await phone.sees('2 tries left');
+    });
+
     test('Sign in asks once, and Sign out leaves its dialog open', async ({ phone, wifi }) => {
       await phone.launch();
-      // As in a phone shell, the app stays where it is when the school's page opens.
+      // The app stays where it is, as it does while the school's page is slow.
       wifi.once(/^GET \/auth\/start/, async () => ({ status: 204 }));
       await doubleTap(phone, phone.button('Sign in with school account'), gapMs);
       expect(wifi.requests(/^GET \/auth\/start/)).toHaveLength(1);
+      await phone.launch();
       await phone.signIn();
       await doubleTap(phone, phone.button('Sign out'), gapMs);
       await expect(phone.button('Stay signed in')).toBeFocused();

@@ -156,6 +156,23 @@ test('on a full device, submitted text gives way to new feedback', async ({
   await phone.sees('Connect to read it');
 });
 
+test('a record whose text has given way loads when it is opened', async ({
+  phone,
+  service,
+  wifi,
+}) => {
+  await (await service.as('s1001')).call('/observations', observation());
+  await phone.signIn();
+  await expect.poll(async () => JSON.stringify(await phone.stored())).toContain('W/');
+  const unchanged = phone.page.waitForResponse(/me\/observations/);
+  await phone.page.reload();
+  await unchanged;
+  await phone.dropCopies();
+  await phone.openRecord('Submitted');
+  await phone.sees(WENT_WELL);
+  expect(wifi.requests(/^GET \/me\/observations/)).toHaveLength(3);
+});
+
 test('with nothing left to give way, the text stays on screen with an error', async ({
   phone,
   page,

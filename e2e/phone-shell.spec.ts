@@ -117,6 +117,16 @@ test("Android's back steps back, and leaves the app from Home", async ({ shell }
   await expect.poll(() => shell.calls).toContain('App.minimizeApp');
 });
 
+test("Android's back leads Home from the confirmation", async ({ shell }) => {
+  const phone = await shell.launch();
+  await shell.signIn();
+  await phone.getObserved();
+  await phone.submitPlan();
+  await phone.sees('Observation submitted');
+  await shell.pressBack();
+  await phone.isOn('Your progress');
+});
+
 test("Android's back does nothing in Observer Mode, nor does a relaunch", async ({ shell }) => {
   let phone = await shell.launch();
   await shell.signIn();

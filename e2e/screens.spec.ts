@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { observation, WENT_WELL } from './support/samples';
-import { answer, API } from './support/ward-wifi';
+import { answer, API, checkpoint } from './support/ward-wifi';
 
 test('a learner with no rotations is told whom to ask', async ({ phone }) => {
   await phone.signIn('Noor Haddad');
@@ -121,6 +121,30 @@ test('sign-in says when it fails and when there is no network', async ({ phone, 
   await phone.airplaneMode(true);
   await phone.tap('Sign in with school account');
   await phone.sees('You are offline');
+});
+
+test('Sign-in shows progress until the school answers', async ({ phone, page, wifi }) => {
+  const slow = checkpoint();
+  wifi.on(/^GET \/auth\/start/, (askService) => slow.wait().then(() => askService()));
+  await phone.launch();
+  // The test cannot ask a page that is being left, so the page reports by itself.
+  const labels = [];
+  page.on('console', (message) => labels.push(message.text()));
+  await phone.button('Sign in with school account').evaluate((button) => {
+    setInterval(() => console.log(button.getRootNode().host.textContent.trim()), 100);
+    button.click();
+  });
+  await slow.arrived;
+  labels.length = 0;
+  await expect.poll(() => labels.length).toBeGreaterThan(5);
+  expect(new Set(labels.slice(1))).toEqual(new Set(['Signing in…']));
+  slow.release();
+  await phone.sees('Demo school sign-in');
+});
+
+test("the browser's translator leaves the app alone", async ({ phone }) => {
+  await phone.signIn();
+  expect(await phone.text('0 / 5').evaluate((count) => count.translate)).toBe(false);
 });
 
 test('the count outlives the service and the browser', async ({ phone, service, wifi }) => {

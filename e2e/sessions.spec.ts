@@ -10,9 +10,15 @@ test('after a 401, the same learner signs in and the queue is sent', async ({ ph
   wifi.on(SUBMIT, unauthorized);
   await phone.submitPlan();
   await phone.sees('Your work is kept on this device');
+  await phone.killAndRelaunch();
+  await phone.sees('Your work is kept on this device');
   wifi.mend();
   await phone.signIn();
   await phone.seesCount('1 / 5');
+  await phone.tap('Sign out');
+  await phone.answer('Sign out');
+  await phone.sees('Sign in with school account');
+  expect(await phone.stored()).toEqual({});
 });
 
 test('after a 401, the next learner sees and sends nothing of the first', async ({

@@ -99,17 +99,13 @@ test('sign-out after a restore sends the only copy before it promises anything',
 
 test('a lost record whose text has left the device stops counting, and Home says so', async ({
   phone,
-  page,
   service,
 }) => {
   await phone.signIn();
   const restore = await backUp(service);
   await phone.completeObservation();
   await phone.seesCount('1 / 5');
-  await page.evaluate(() => {
-    for (const key of Object.keys(localStorage))
-      if (key.includes('/spare/')) localStorage.removeItem(key);
-  });
+  await phone.dropCopies();
   await restore();
   await phone.killAndRelaunch();
   await phone.seesCount('0 / 5');

@@ -1,6 +1,6 @@
 import { devices } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { PLAN } from './support/samples';
+import { observation, PLAN } from './support/samples';
 import { answer, SUBMIT } from './support/ward-wifi';
 import { loadYear, TODAY } from './support/year';
 
@@ -34,6 +34,30 @@ test('Home leads with the current rotations, and tells two blocks of one name ap
   await expect(page.locator('.filters > div')).toHaveText('Rotation 31 Aug – 23 Oct 2026');
   await page.getByLabel('Rotation').selectOption('Paediatrics');
   await expect(page.getByRole('listitem')).toHaveCount(4);
+});
+
+test('Home counts an elective, and says when `active` and the dates disagree', async ({
+  phone,
+  service,
+}) => {
+  await service.importRoster({
+    'rotations.csv': (text) =>
+      text
+        .replace('true,5,true', 'true,1,false')
+        .replace('true,3,false', 'true,3,true')
+        .replace('4,true,2027-01-04', '4,true,2027-02-01'),
+    'learners.csv': (text) => text.replace('derm-1', 'derm-1 surg-1'),
+  });
+  const maya = await service.as('s1001');
+  const skin = { rotationId: 'derm-1', encounterTypeId: 'derm-skin', observerId: 'obs-07' };
+  for (const record of [{}, skin, skin]) await maya.call('/observations', observation(record));
+  await phone.signIn();
+  await expect(phone.page.getByRole('listitem')).toHaveText([
+    /Dermatology elective\s*2 submitted.*No observations required\s*$/,
+    /Internal Medicine.*Complete\s*Closed to observations/,
+    /Surgery.*4 to go\s*Open to observations/,
+    /Paediatrics.*3 to go\s*Open to observations/,
+  ]);
 });
 
 test('unfinished work is one tap from Home, also after signing in again', async ({
@@ -73,6 +97,7 @@ test('unfinished work is one tap from Home, also after signing in again', async 
     await phone.cancelObserverMode();
   }
   await phone.completeObservation();
+  await phone.sees('3 observations need your attention');
   await opens('2 drafts, 1 rejected', 'My observations');
   await expect(page.getByRole('listitem').filter({ hasText: 'Draft' })).toHaveText([
     /14:20/,

@@ -1,5 +1,6 @@
 <!doctype html>
-<html lang="en">
+<!-- A translator would replace the text that the app updates, and freeze counts and tries. -->
+<html lang="en" translate="no">
   <head>
     <meta charset="utf-8" />
     <title>Clinical Feedback</title>

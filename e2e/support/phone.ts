@@ -8,8 +8,6 @@ export const builtFiles = () => appFilesIn('dist/app').map((name) => `/${name}`)
 
 /** What a learner or an observer does, in their words. */
 export class Phone {
-  private lastTap = { x: 0, y: 0, time: 0 };
-
   constructor(
     public page,
     readonly url,
@@ -47,17 +45,15 @@ export class Phone {
     await expect(this.page.locator('.cloned-input')).toHaveCount(0);
   }
 
-  /** A deliberate tap. Near the last one it waits, or it would count as a double tap. */
+  /** A deliberate tap. One off the screen comes first, in place of a pause that rules out a double tap. */
   async press(target) {
     await this.keyboardSettles();
-    await target.click({ trial: true });
-    const { x, y, width, height } = await target.boundingBox();
-    const spot = { x: x + width / 2, y: y + height / 2 };
-    if (Math.hypot(spot.x - this.lastTap.x, spot.y - this.lastTap.y) < 80) {
-      await this.page.waitForTimeout(Math.max(0, this.lastTap.time + 520 - Date.now()));
-    }
+    await target.evaluate(() => {
+      for (const type of ['pointerdown', 'click']) {
+        document.body.dispatchEvent(new PointerEvent(type, { detail: 1, clientX: -100 }));
+      }
+    });
     await target.click();
-    this.lastTap = { ...spot, time: Date.now() };
   }
 
   tap(name) {
@@ -122,16 +118,15 @@ export class Phone {
     await this.page.context().setOffline(on);
   }
 
-  /** A worker takes over a page only once its copy is whole. */
+  /** A worker becomes active only once its copy is whole. */
   async waitUntilInstalled({ timeout = 10_000 } = {}) {
-    const isServed = () => navigator.serviceWorker.controller?.state === 'activated';
-    await expect.poll(() => this.page.evaluate(isServed), { timeout }).toBe(true);
+    const state = async () => (await navigator.serviceWorker.getRegistration())?.active?.state;
+    await expect.poll(() => this.page.evaluate(state), { timeout }).toBe('activated');
   }
 
   async signIn(learner = 'Maya Lindqvist') {
     if (this.page.url() === 'about:blank') await this.launch();
     await this.tap('Sign in with school account');
-    this.lastTap.time = 0;
     await this.tap(learner);
     await this.isOn('Your progress');
     await expect(this.text(/Loading your rotations|Count not loaded/)).toHaveCount(0);
@@ -213,6 +208,14 @@ export class Phone {
           // That step did not fit, so the next is half of it.
         }
       }
+    });
+  }
+
+  /** As a full device does. */
+  dropCopies() {
+    return this.page.evaluate(() => {
+      for (const key of Object.keys(localStorage))
+        if (key.includes('/spare/')) localStorage.removeItem(key);
     });
   }
 

@@ -1,3 +1,4 @@
+import { Location } from '@angular/common';
 import { ApplicationConfig, inject, provideAppInitializer } from '@angular/core';
 import {
   PreloadAllModules,
@@ -15,6 +16,7 @@ import { keepOfflineCopy } from './school/offline-copy';
 import { provideSchoolHttp } from './school/school-http';
 import { Session } from './school/session';
 import { offerToLoadAgain } from './screens/later-screens';
+import { StackedLocation } from './screens/parts/navigation/stacked-location';
 
 export const appConfig: ApplicationConfig = {
   providers: [
@@ -28,6 +30,7 @@ export const appConfig: ApplicationConfig = {
       withRouterConfig({ canceledNavigationResolution: 'computed' }),
     ),
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
+    { provide: Location, useExisting: StackedLocation },
     provideSchoolHttp(),
     provideAppInitializer(() => inject(Session).restore()),
     provideAppInitializer(keepOfflineCopy),

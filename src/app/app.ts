@@ -4,6 +4,7 @@ import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { Platform } from '@ionic/angular/platform';
 import { leaveApp } from './device/shell';
+import { Back } from './screens/parts/navigation/back';
 import { ignoreSecondTaps } from './screens/parts/navigation/single-tap';
 import { Confirmation } from './screens/parts/page/confirmation';
 import { ConfirmationDialog } from './screens/parts/page/confirmation-dialog';
@@ -17,15 +18,14 @@ export class App {
   constructor() {
     ignoreSecondTaps();
 
-    // Android's back goes to a dialog, then to the page (priority 2), and then leaves the app.
-    const { backButton } = inject(Platform);
     const confirmation = inject(Confirmation);
     const router = inject(Router);
-    backButton.subscribeWithPriority(3, (passOn) =>
-      confirmation.question() ? confirmation.answer(false) : passOn(),
-    );
-    backButton.subscribeWithPriority(1, () => {
-      if (['/home', '/sign-in'].includes(router.url)) void leaveApp();
+    const back = inject(Back);
+    // Android's back. Ionic's own handler, which this replaces, has priority 0.
+    inject(Platform).backButton.subscribeWithPriority(1, () => {
+      if (confirmation.question()) confirmation.answer(false);
+      else if (['/home', '/sign-in'].includes(router.url)) void leaveApp();
+      else back.go();
     });
   }
 }

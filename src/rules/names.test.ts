@@ -67,6 +67,16 @@ describe('the surname confirmation', () => {
     ['Tran Do', 'Tran', false],
     ['Müller', 'Möller', false],
     ['Moe', 'Mo', false],
+    ['Okafor', 'A.Okafor', true],
+    ['Okafor', 'Dr A.N. Okafor', true],
+    ['Okafor', 'a.n.okafor', true],
+    ['Dubois', 'J-P Dubois', true],
+    ['Dubois', 'J.-P. Dubois', true],
+    ['Dubois', 'JP Dubois', true],
+    ['Dubois', 'Dubois, JP', true],
+    ['Okafor', 'A.O.', false],
+    ['Okafor', 'A. Okafo', false],
+    ['Chen', 'Li Chen', false],
   ])('%s typed as %s matches: %s', (surname, typed, matches) => {
     expect(surnameMatches({ surname, fullName: `Given ${surname}` }, typed)).toBe(matches);
   });

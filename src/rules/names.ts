@@ -11,6 +11,8 @@ const SPELLED_OUT = spellingTable('ae:ä oe:öø ue:ü aa:å dj:đ a:ə');
 const TITLES =
   /^(dra?|dre|doctor|doc|prof|professor|assoc|aprof|mr|mrs|ms|miss|mx|sir|dame|sister|nurse|med|md|do|phd|mph|mbbs|mbchb|rn|np|pa|f(rc|ac)[a-z]{1,3}|mrc[a-z]{1,3})$/;
 const GENERATIONS = /^(jr|jnr|junior|sr|snr|senior|ii|iii|iv)$/;
+/** "A", "a.n.", "J-P" or "JP". In lower case, "jp" could be somebody's name. */
+const INITIALS = /^((\p{LC}([.\p{Pd}]+|$))+|\p{Lu}{2,3}\.?)$/u;
 /** Keeps a pasted paragraph from being searched for a surname. */
 const MOST_WORDS = 20;
 
@@ -44,9 +46,9 @@ export function spellingsOf(name: string): string[] {
   return spelledOut === lowerCase ? [foldName(name)] : [foldName(name), foldName(spelledOut)];
 }
 
-/** A full stop parts "Dr.Okafor", but not "M.D." */
+/** A full stop parts "Dr.Okafor" and "A.Okafor", but not "M.D." */
 export function wordsOf(name: string): string[] {
-  return name.split(/[\s,]+|(?<=\p{L}{2})\.(?=\p{L}{2})/u).filter((word) => foldName(word));
+  return name.split(/[\s,]+|\.(?=\p{L}{2})/u).filter((word) => foldName(word));
 }
 
 export function isTitle(word: string): boolean {
@@ -54,23 +56,36 @@ export function isTitle(word: string): boolean {
   return TITLES.test(bare) || GENERATIONS.test(bare);
 }
 
-/** The whole surname must be there. Titles and the observer's other names may stand around it. */
+/** The whole surname must be there. Titles, initials and other own names may stand around it. */
 export function surnameMatches(
   { surname, fullName }: Pick<Observer, 'surname' | 'fullName'>,
   typed: string,
 ): boolean {
-  const bare = wordsOf(surname).filter(
-    (word, index) => !index || !GENERATIONS.test(foldName(word)),
-  );
-  const accepted = [surname, bare.join(' '), fullName].flatMap(spellingsOf).filter(Boolean);
-  const otherNames = wordsOf(fullName).flatMap((word) => [...spellingsOf(word), foldName(word)[0]]);
-  const isExtra = (word: string): boolean =>
-    isTitle(word) || spellingsOf(word).some((spelling) => otherNames.includes(spelling));
-
   const words = wordsOf(typed);
   if (words.length > MOST_WORDS) return false;
-  const isSurname = (from: number, to: number): boolean =>
-    spellingsOf(words.slice(from, to).join('')).some((spelling) => accepted.includes(spelling)) &&
-    [...words.slice(0, from), ...words.slice(to)].every(isExtra);
-  return words.some((_first, from) => words.some((_last, last) => isSurname(from, last + 1)));
+
+  const surnames = [surname, withoutGeneration(surname), fullName];
+  const isExtra = (word: string): boolean =>
+    isTitle(word) || INITIALS.test(word) || isAmong(word, wordsOf(fullName));
+
+  // Tries each run of words as the surname, since it may have several.
+  for (let start = 0; start < words.length; start++) {
+    for (let end = start + 1; end <= words.length; end++) {
+      const candidate = words.slice(start, end).join('');
+      const others = [...words.slice(0, start), ...words.slice(end)];
+      if (isAmong(candidate, surnames) && others.every(isExtra)) return true;
+    }
+  }
+  return false;
+}
+
+function isAmong(name: string, names: string[]): boolean {
+  const spellings = names.flatMap(spellingsOf);
+  return spellingsOf(name).some((spelling) => spellings.includes(spelling));
+}
+
+/** "Hale Jr." is Hale, but Mr Senior keeps his name. */
+function withoutGeneration(surname: string): string {
+  const [first, ...rest] = wordsOf(surname);
+  return [first, ...rest.filter((word) => !GENERATIONS.test(foldName(word)))].join(' ');
 }

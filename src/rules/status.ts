@@ -47,7 +47,7 @@ export function isLocked(record: DeviceRecord): boolean {
   return record.status === 'Draft' && record.open === true;
 }
 
-export function needsAnotherObserver(record: DeviceRecord): boolean {
+function needsAnotherObserver(record: DeviceRecord): boolean {
   return record.surnameMismatches >= SURNAME_TRIES;
 }
 
@@ -103,15 +103,14 @@ export function writeFeedback(input: Partial<ObserverInput>): Change {
   return when(isLocked, input);
 }
 
-/** With complete feedback, either confirms its author or counts a mismatch, if the try is new. */
-export function handBack(typed: string, now: Date, isNewTry = true): Change {
+/** With complete feedback, either confirms its author or counts a mismatch. */
+export function handBack(typed: string, now: Date): Change {
   return (record) => {
     const ready = isLocked(record) && !needsAnotherObserver(record) && typed.trim() !== '';
     if (!ready || !v.is(CompleteFeedback, record)) return record;
     if (surnameMatches({ surname: record.observerSurname, fullName: record.observerName }, typed)) {
       return { ...record, status: 'FeedbackGiven', attestedAt: now.toISOString() };
     }
-    if (!isNewTry) return record;
     const counted = { ...record, surnameMismatches: record.surnameMismatches + 1 };
     return needsAnotherObserver(counted) ? { ...counted, observerAttested: false } : counted;
   };
@@ -128,11 +127,10 @@ export function respellObserver(observer: Observer): Change {
   );
 }
 
+export const tryAfresh: Change = when(isLocked, UNSIGNED);
+
 export function replaceObserver(observer: Observer): Change {
-  return when(
-    (one) => isLocked(one) && needsAnotherObserver(one) && one.observerId !== observer.id,
-    { ...namesOf(observer), ...UNSIGNED },
-  );
+  return when(isLocked, { ...namesOf(observer), ...UNSIGNED });
 }
 
 export function writePlan(plan: Partial<Plan>): Change {

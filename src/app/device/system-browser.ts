@@ -27,10 +27,17 @@ const phoneBrowser: SystemBrowser = {
     ),
 };
 
+/** Longer than the service waits for the school. */
+const PAGE_TIMEOUT_MS = 15_000;
+
 /** The web fires no deep link and may block a popup silently, so sign-in uses this same tab. */
 const sameTab: SystemBrowser = {
   returnAddress: RETURN_ADDRESSES.web,
-  open: (address) => Promise.resolve(location.assign(address)),
+  open: (address) => {
+    location.assign(address);
+    // This page stays on show until the school's arrives, so it resolves only if none does.
+    return new Promise((resolve) => setTimeout(resolve, PAGE_TIMEOUT_MS));
+  },
   returns: () => of(location.href).pipe(filter((address) => address.includes('state='))),
 };
 

@@ -1,13 +1,12 @@
-import { ApplicationRef, inject, isDevMode } from '@angular/core';
+import { isDevMode } from '@angular/core';
 import { firstValueFrom, fromEvent } from 'rxjs';
 import { IN_PHONE_SHELL } from '../device/shell';
 import { Retry } from './retry';
 
-/** Downloads the whole web app for use offline, once the first screen has all that it needs. */
+/** Downloads the whole web app for use offline. */
 export function keepOfflineCopy(): void {
   if (IN_PHONE_SHELL || isDevMode() || !('serviceWorker' in navigator)) return;
-  const app = inject(ApplicationRef);
-  void app.whenStable().then(() => new Retry(installWorker).start());
+  void new Retry(installWorker).start();
 }
 
 /** The browser looks for updates at each launch, but does not retry a failed first install. */

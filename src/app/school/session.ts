@@ -10,6 +10,8 @@ export interface Account {
 }
 
 const KEY = 'session';
+/** Stands in place of a token that the service refused, until the next sign-in. */
+const ENDED_KEY = 'ended-session';
 const Claims = v.object({ ...v.omit(User, ['id']).entries, sub: v.string() });
 
 @Injectable({ providedIn: 'root' })
@@ -35,10 +37,12 @@ export class Session {
     const account = stored.then((token) => (token ? this.accountOf(token) : null));
     // A damaged token costs a sign-in and nothing else.
     this.current.set(await account.catch(() => null));
+    if (!this.current()) this.refusal.set((await this.storage.list(ENDED_KEY)).length > 0);
   }
 
   async begin(token: string): Promise<void> {
     const account = this.accountOf(token);
+    await this.storage.remove(ENDED_KEY);
     await this.storage.write(KEY, token);
     this.refusal.set(false);
     this.current.set(account);
@@ -46,11 +50,13 @@ export class Session {
 
   async end(): Promise<void> {
     await this.storage.remove(KEY);
+    if (this.refusal()) await this.storage.writeIfPossible(ENDED_KEY, true);
     this.current.set(null);
   }
 
   async signOut(): Promise<void> {
-    await this.end();
+    await this.storage.remove(KEY);
+    this.current.set(null);
     this.refusal.set(false);
   }
 

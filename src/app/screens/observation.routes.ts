@@ -13,13 +13,24 @@ import { StartScreen } from './start-observation/start-screen';
 const blockBack: CanDeactivateFn<unknown> = (_screen, _route, _state, { url }) =>
   inject(Gate).mayLeaveFor(url);
 
+/** The steps stay in the browser's history after the hand-over, and Back must pass them by. */
+const notAfterHandOver: CanActivateFn = () => {
+  const router = inject(Router);
+  return !router.url.startsWith('/plan/') || router.parseUrl('/home');
+};
+
 const needsPlan: CanActivateFn = ({ paramMap }) => {
   const record = injectWorkspace().record(paramMap.get('id') ?? '');
   return (record && awaitsPlan(record)) || inject(Router).parseUrl('/home');
 };
 
 export const observationRoutes: Routes = [
-  { path: 'start', component: StartScreen },
+  // Each step is a page with an address, so that every Back goes back one step.
+  ...['start', 'start/encounter', 'start/observer'].map((path) => ({
+    path,
+    component: StartScreen,
+    canActivate: [notAfterHandOver],
+  })),
   {
     path: 'observer/:id',
     component: ObserverScreen,

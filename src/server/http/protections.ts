@@ -31,7 +31,11 @@ export async function browserProtections(service: FastifyInstance): Promise<void
     },
     xFrameOptions: { action: 'deny' },
   });
-  await service.register(cors, {
+}
+
+/** For the API alone. On the app's files, `Vary: Origin` would have the worker download each again. */
+export async function admitPhoneShells(api: FastifyInstance): Promise<void> {
+  await api.register(cors, {
     origin: SHELL_ORIGINS,
     methods: ['GET', 'POST'],
     exposedHeaders: ['Retry-After', 'Date', 'ETag'],

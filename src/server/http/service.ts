@@ -12,7 +12,7 @@ import { SignInBroker } from '../sign-in/sign-in-broker';
 import { appFiles } from './app-files';
 import { authenticate } from './authentication';
 import { demoPage } from './demo-page';
-import { BODY_LIMIT_BYTES, browserProtections, limitRate } from './protections';
+import { admitPhoneShells, BODY_LIMIT_BYTES, browserProtections, limitRate } from './protections';
 import { readRoutes, submitRoute } from './record-routes';
 import { replyWithError } from './refusal';
 import { signInRoutes } from './sign-in-routes';
@@ -51,6 +51,7 @@ export async function createService(parts: ServiceParts): Promise<FastifyInstanc
   await appFiles(service, parts.appDirectory);
 
   await service.register(async (api) => {
+    await admitPhoneShells(api);
     api.addHook('onRequest', (_request, reply, done) => {
       reply.header('cache-control', 'no-store');
       done();

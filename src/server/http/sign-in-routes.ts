@@ -46,7 +46,8 @@ export async function signInRoutes(
     if (present) {
       const learnerId = await orLogFailure(request, broker.learnerFrom(answer, state));
       if (learnerId === present.learnerId) return reply.redirect('/');
-      const advice = '<p>Open the app again. If the account there is not yours, sign it out.</p>';
+      const advice =
+        '<p>If the account in the app is not yours, sign it out.</p><a href="/">Back to the app</a>';
       return sendPage(reply.code(409), 'Someone is already signed in on this device', advice);
     }
     if (!app) {

@@ -1,5 +1,6 @@
 :host {
   --bar: var(--field-line);
+  --track: var(--pressed);
   display: grid;
   gap: 2px;
   padding: 12px 0;
@@ -17,7 +18,8 @@
 :host(.lead) {
   --muted: #e3edff;
   --bar: #fff;
-  --pressed: #fff4;
+  --pressed: #0003;
+  --track: #fff4;
   background: var(--lead);
   color: #fff;
 }
@@ -31,7 +33,7 @@ h3 {
 [role='progressbar'] {
   height: 4px;
   margin: 6px -4px 6px 0;
-  background: linear-gradient(90deg, var(--bar) calc(100% * var(--filled)), var(--pressed) 0);
+  background: linear-gradient(90deg, var(--bar) calc(100% * var(--filled)), var(--track) 0);
   mask: linear-gradient(90deg, #000 calc(100% - 4px), #0000 0) 0 / calc(100% / var(--steps));
 }
 

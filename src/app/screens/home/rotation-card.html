@@ -5,6 +5,8 @@
   </h3>
   @if (showsCount()) {
     <strong class="count">{{ own.completed }} / {{ own.required }}</strong>
+  } @else if (historyIsLoaded()) {
+    <strong>{{ own.completed }} submitted</strong>
   }
 </div>
 @let end = 'Ends ' + words.formatDay(rotation().endDate);
@@ -23,6 +25,9 @@
 }
 <div class="spread">
   <span class="standing" [class]="standing().tone">{{ standing().text }}</span>
+  @if (surprise(); as surprise) {
+    <span class="tag">{{ surprise }}</span>
+  }
   @if (own.waiting > 0) {
     <span class="tag waiting">{{ own.waiting }} waiting to send</span>
   }

@@ -11,11 +11,11 @@ import * as words from '../parts/words';
 })
 export class RotationCard {
   private readonly observations = injectWorkspace().observations;
-  private readonly historyIsLoaded = injectWorkspace().historyIsLoaded;
 
   readonly rotation = input.required<Rotation>();
   readonly phase = input.required<Phase>();
 
+  protected readonly historyIsLoaded = injectWorkspace().historyIsLoaded;
   protected readonly words = words;
   protected readonly progress = computed(() => progressOf(this.rotation(), this.observations()));
   private readonly isCounted = computed(() => this.progress().required > 0);
@@ -28,10 +28,16 @@ export class RotationCard {
     if (required === 0) return { text: 'No observations required' };
     if (!this.showsCount()) return { text: 'Count not loaded yet' };
     if (complete) return { text: 'Complete', tone: 'good' };
-    if (this.phase() === 'upcoming') return { text: '' };
     const left = required - completed;
-    if (this.leads()) return { text: `${left} to go${active ? '' : '; closed to observations'}` };
+    if (active || this.leads()) return { text: `${left} to go` };
+    if (this.phase() === 'upcoming') return { text: '' };
     if (!isCore) return { text: 'Ended' };
     return { text: `Ended ${left} short of the requirement`, tone: 'bad' };
+  });
+  /** Said whenever the dates would lead the learner to expect the opposite. */
+  protected readonly surprise = computed(() => {
+    const { active } = this.rotation();
+    if (active === (this.phase() === 'current')) return null;
+    return active ? 'Open to observations' : 'Closed to observations';
   });
 }

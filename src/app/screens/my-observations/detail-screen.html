@@ -1,4 +1,4 @@
-<app-page #page heading="Observation">
+<app-page heading="Observation">
   @if (summary(); as one) {
     <!-- Focusable, so that a keyboard can scroll a page that has no controls. -->
     <article tabindex="0" aria-label="Observation">
@@ -27,7 +27,8 @@
         <p class="notice waiting"><strong>Saved, will send when online</strong></p>
       }
 
-      @if (one.status === 'Draft') {
+      @if (draft(); as draft) {
+        <app-roster-notice [record]="draft" />
         <p class="notice">
           A draft's text shows only in Observer Mode. Resume it, then hand the device over.
         </p>
@@ -43,8 +44,9 @@
           </section>
         }
       } @else if (narrative() === null) {
-        <p class="notice">
-          This feedback is with the school, not on this device. Connect to read it.
+        <p class="notice" role="status">
+          This feedback is with the school, not on this device.
+          {{ workspace.trouble() ? 'Connect to read it.' : 'Loading it…' }}
         </p>
       }
     </article>
@@ -59,7 +61,7 @@
           {{ record.status === 'Rejected' ? 'Edit action plan' : 'Resume' }}
         </ion-button>
       }
-      <ion-button fill="clear" class="bad" (click)="delete(page)">Delete</ion-button>
+      <ion-button fill="clear" class="bad" (click)="delete()">Delete</ion-button>
     </ion-footer>
   }
 </app-page>

@@ -30,7 +30,9 @@ export class FeedbackForm {
     this.attempted() && !this.ticked() ? 'Tick the box to confirm' : null,
   );
   readonly surnameFault = computed(() => {
-    if (this.missed()) return `Surname does not match. ${this.triesLeft()}`;
+    if (this.missed()) {
+      return `Surname does not match. ${this.triesLeft()} Type only your surname, whole.`;
+    }
     return this.attempted() && !this.typed()?.trim() ? 'Type your surname' : null;
   });
   readonly mismatches = computed(() => this.record()?.surnameMismatches ?? 0);

@@ -18,6 +18,28 @@
   box-shadow: 0 0 0 2px var(--bad);
 }
 
-#surname-hint {
-  margin: -6px 0 8px;
+.field-label {
+  margin-bottom: 0;
+}
+
+.not-me {
+  --padding-start: 0;
+  --padding-end: 0;
+  font-size: 0.9375rem;
+}
+
+/* Stays in view, so that the first part of the form does not look like the whole. */
+.hand-back {
+  position: sticky;
+  bottom: calc(-1 * var(--padding-bottom));
+  z-index: 3;
+  margin: 0 calc(-1 * var(--gutter-end)) calc(-1 * var(--padding-bottom))
+    calc(-1 * var(--gutter-start));
+}
+
+/* A keyboard has taken the room, so the button waits below the last field. */
+@media (max-height: 540px) {
+  :host:has(.box:focus-within) .hand-back {
+    position: static;
+  }
 }

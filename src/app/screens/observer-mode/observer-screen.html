@@ -1,18 +1,14 @@
 @let draft = record();
-@let needsAnother = draft && needsAnotherObserver(draft);
 <app-page heading="Observer Mode" [hasBack]="false">
   <ion-button slot="end" fill="clear" (click)="cancel()">Cancel</ion-button>
 
-  @if (needsAnother) {
+  @if (picking()) {
     <h2 appTakesFocus>Choose a different observer</h2>
-    <p class="notice bad" role="alert">
-      <strong>The surname did not match three times</strong>
-      The feedback is kept. If you are <bdi>{{ draft.observerName }}</bdi>, tap Cancel: it keeps the
-      text, and Resume gives you fresh tries.
-    </p>
-    @if (otherObservers().length > 0) {
-      <app-observer-picker [observers]="otherObservers()" [(chosen)]="replacement" />
+    @if (outOfTries()) {
+      <p class="notice bad" role="alert"><strong>The surname did not match three times</strong></p>
     }
+    <p class="notice">The feedback is kept, for whoever wrote it to sign.</p>
+    <app-observer-picker [observers]="otherObservers()" [(chosen)]="replacement" />
   } @else if (draft) {
     @let controls = form.fields.controls;
     @let attempted = form.attempted();
@@ -21,6 +17,7 @@
       Observer: <bdi>{{ draft.observerName }}</bdi> – feedback for <bdi>{{ learner }}</bdi>,
       {{ words.isolated(draft.encounterTypeName) }}
     </p>
+    <app-roster-notice [record]="draft" />
     <p class="secondary">
       No grade. Type or use keyboard dictation. The learner and the programme office read it.
     </p>
@@ -54,10 +51,15 @@
     <p id="tick-fault" class="field-notes fault" role="alert">{{ form.tickFault() }}</p>
 
     <div class="field-label" aria-hidden="true">Your surname</div>
-    <p id="surname-hint" class="secondary">
-      To confirm that you are <bdi>{{ draft.observerName }}</bdi>.
-      {{ form.mismatches() && !form.missed() ? form.triesLeft() : '' }}
-    </p>
+    <div class="spread">
+      <p id="surname-hint" class="secondary">
+        To confirm that you are <bdi>{{ draft.observerName }}</bdi>.
+        {{ form.mismatches() && !form.missed() ? form.triesLeft() : '' }}
+      </p>
+      <ion-button class="not-me" fill="clear" (click)="openPicker()">
+        Not {{ words.isolated(draft.observerName) }}?
+      </ion-button>
+    </div>
     <ion-input
       class="box"
       aria-label="Your surname"
@@ -73,14 +75,19 @@
     />
     <p id="surname-fault" class="field-notes fault" role="alert">{{ form.surnameFault() }}</p>
 
-    <ion-button expand="block" (click)="handBack()">Hand back to learner</ion-button>
     <p class="footnote">{{ autosave.status() }}</p>
+    <div class="hand-back">
+      <ion-button expand="block" (click)="handBack()">Hand back to learner</ion-button>
+    </div>
   }
 
-  @if (needsAnother && otherObservers().length > 0) {
+  @if (draft && picking()) {
     <ion-footer class="ion-no-border">
-      <ion-button expand="block" [disabled]="!replacement()" (click)="replaceObserver()">
+      <ion-button expand="block" [disabled]="!replacement()" (click)="returnToForm(replacement())">
         Continue with this observer
+      </ion-button>
+      <ion-button fill="clear" (click)="returnToForm(null)">
+        I am {{ words.isolated(draft.observerName) }}
       </ion-button>
     </ion-footer>
   }

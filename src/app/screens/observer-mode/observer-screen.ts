@@ -10,6 +10,7 @@ import { Autosave } from '../parts/forms/autosave';
 import { FieldFault, injectFaultFocus } from '../parts/forms/field-fault';
 import { TextField } from '../parts/forms/text-field';
 import { ObserverPicker } from '../parts/observation/observer-picker';
+import { RosterNotice } from '../parts/observation/roster-notice';
 import { Confirmation } from '../parts/page/confirmation';
 import { Page } from '../parts/page/page';
 import { TakesFocus } from '../parts/page/takes-focus';
@@ -26,6 +27,7 @@ import { FeedbackForm } from './feedback-form';
     ObserverPicker,
     Page,
     ReactiveFormsModule,
+    RosterNotice,
     TakesFocus,
     TextField,
   ],
@@ -45,10 +47,12 @@ export class ObserverScreen implements OnInit, OnDestroy {
   protected readonly record = computed(() => this.workspace.record(this.id()));
   protected readonly form = new FeedbackForm(this.record);
   protected readonly showsComments = signal(false);
-  protected readonly needsAnotherObserver = rules.needsAnotherObserver;
   protected readonly domains = rules.DOMAINS;
   protected readonly words = words;
 
+  private readonly askedForPicker = signal(false);
+  protected readonly outOfTries = computed(() => this.form.mismatches() >= rules.SURNAME_TRIES);
+  protected readonly picking = computed(() => this.askedForPicker() || this.outOfTries());
   protected readonly replacement = signal<rules.Observer | null>(null);
   protected readonly otherObservers = computed(() => {
     const { rotationId, observerId } = this.record() ?? {};
@@ -71,7 +75,7 @@ export class ObserverScreen implements OnInit, OnDestroy {
     this.handingBack = true;
     const { surname, missed, mismatches, attempted, fields } = this.form;
     const mismatchesBefore = mismatches();
-    await this.autosave.save(rules.handBack(surname.value, new Date(), !missed()));
+    await this.autosave.save(rules.handBack(surname.value, new Date()));
     this.handingBack = false;
     if (mismatches() > mismatchesBefore) missed.set(true);
     attempted.set(true);
@@ -84,12 +88,18 @@ export class ObserverScreen implements OnInit, OnDestroy {
     if (!(event as KeyboardEvent).isComposing) (event.target as HTMLElement).blur();
   }
 
-  protected async replaceObserver(): Promise<void> {
-    const observer = this.replacement();
-    if (!observer) return;
+  protected openPicker(): void {
     this.form.clearAttestation();
+    this.askedForPicker.set(true);
+  }
+
+  /** Without a replacement, it is the named observer who goes on. */
+  protected async returnToForm(replacement: rules.Observer | null): Promise<void> {
+    this.form.clearAttestation();
+    const change = replacement ? rules.replaceObserver(replacement) : rules.tryAfresh;
+    await this.autosave.save(change);
     this.replacement.set(null);
-    await this.autosave.save(rules.replaceObserver(observer));
+    this.askedForPicker.set(false);
   }
 
   protected async cancel(): Promise<void> {

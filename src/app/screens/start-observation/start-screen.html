@@ -1,13 +1,13 @@
 @let picked = rotation();
 @let type = encounterType();
-<app-page heading="Start observation" refreshable [stepBack]="stepBack">
+<app-page heading="Start observation" refreshable>
   @if (!picked) {
     <p class="secondary">Step 1 of 3</p>
     <h2 appTakesFocus>Which rotation?</h2>
     <ul class="group">
       @for (rotation of rotations(); track rotation.id) {
         <li>
-          <button class="row" (click)="rotationId.set(rotation.id)">
+          <button class="row" (click)="pickRotation(rotation.id)">
             <app-row-text [heading]="rotation.name" [detail]="words.formatSpan(rotation)" />
           </button>
         </li>

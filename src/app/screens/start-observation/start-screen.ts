@@ -1,10 +1,11 @@
-import { Component, computed, inject, signal } from '@angular/core';
+import { Component, computed, inject, input, signal } from '@angular/core';
+import type { Params } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonFooter } from '@ionic/angular/ion-footer';
+import { NavController } from '@ionic/angular/nav-controller';
 import { Observer, startDraft } from '../../../rules';
 import { injectWorkspace } from '../../records/workspaces';
 import { Autosave } from '../parts/forms/autosave';
-import { afterTapIsPainted } from '../parts/navigation/after-tap';
 import { ObserverPicker } from '../parts/observation/observer-picker';
 import { Page } from '../parts/page/page';
 import { RowText } from '../parts/page/row-text';
@@ -19,13 +20,16 @@ import * as words from '../parts/words';
 })
 export class StartScreen {
   private readonly autosave = inject(Autosave);
+  private readonly navigation = inject(NavController);
   private readonly draftId = crypto.randomUUID();
+
+  /** The choices so far, from the address. */
+  readonly rotationId = input<string>();
+  readonly encounterTypeId = input<string>();
 
   protected readonly workspace = injectWorkspace();
   protected readonly words = words;
 
-  protected readonly rotationId = signal<string | null>(null);
-  protected readonly encounterTypeId = signal<string | null>(null);
   protected readonly observer = signal<Observer | null>(null);
 
   protected readonly rotations = computed(() =>
@@ -45,16 +49,12 @@ export class StartScreen {
     return rotation && encounterType && observer && { rotation, encounterType, observer };
   });
 
-  protected readonly stepBack = (): boolean => {
-    const wasPastFirst = this.rotation() !== undefined;
-    this.observer.set(null);
-    if (!this.encounterType()) this.rotationId.set(null);
-    this.encounterTypeId.set(null);
-    return wasPastFirst;
-  };
+  protected pickRotation(rotationId: string): void {
+    this.openStep('/start/encounter', { rotationId });
+  }
 
-  protected pickEncounterType(id: string): void {
-    void afterTapIsPainted().then(() => this.encounterTypeId.set(id));
+  protected pickEncounterType(encounterTypeId: string): void {
+    this.openStep('/start/observer', { rotationId: this.rotationId(), encounterTypeId });
   }
 
   /** The new Draft is locked, and the gate takes the app to it. */
@@ -63,5 +63,9 @@ export class StartScreen {
     if (!encounter) return;
     const draft = startDraft(this.draftId, this.workspace.user().id, encounter, new Date());
     await this.autosave.track(this.workspace.add(draft));
+  }
+
+  private openStep(address: string, queryParams: Params): void {
+    void this.navigation.navigateForward(address, { queryParams, animated: false });
   }
 }

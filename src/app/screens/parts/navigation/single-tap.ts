@@ -1,8 +1,9 @@
 /** Covers a slow double tap, and is too small in place to catch a tap on the next control. */
 const DOUBLE_TAP_MS = 500;
 const DOUBLE_TAP_PX = 40;
-/** Where tapping again means something: to select text, or to turn another month. */
-const REPEATABLE = 'textarea, input:not([type=radio], [type=checkbox]), [part~=navigation-button]';
+/** Where tapping again means something: to select text, turn another month or go further back. */
+const REPEATABLE =
+  'textarea, input:not([type=radio], [type=checkbox]), [part~=navigation-button], .back';
 
 /** Drops the second half of a double tap, which would land on whatever the first one put there. */
 export function ignoreSecondTaps(): void {
@@ -29,6 +30,11 @@ export function ignoreSecondTaps(): void {
     }
   };
 
+  // A key that is held down would press a button again and again.
+  document.addEventListener('keydown', (event) => {
+    const isOnButton = event.composedPath()[0] instanceof HTMLButtonElement;
+    if (isOnButton && event.repeat && event.key === 'Enter') event.preventDefault();
+  });
   document.addEventListener('pointerdown', judge, true);
   // It is the press that moves the focus and opens a select.
   document.addEventListener('mousedown', admit, true);

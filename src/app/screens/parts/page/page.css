@@ -37,6 +37,11 @@ h1 {
   font-weight: 700;
 }
 
+/* Ionic ignores taps on a page while it slides. */
+.back {
+  pointer-events: auto;
+}
+
 ion-icon {
   font-size: 26px;
 }

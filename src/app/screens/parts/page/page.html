@@ -1,7 +1,7 @@
 <ion-header class="ion-no-border">
   <ion-toolbar>
     @if (hasBack()) {
-      <ion-button slot="start" fill="clear" aria-label="Back" (click)="goBack()">
+      <ion-button slot="start" class="back" fill="clear" aria-label="Back" (click)="back.go()">
         <ion-icon aria-hidden="true" [icon]="icons.back" />
       </ion-button>
     }
