@@ -280,7 +280,7 @@ test("a page that Back revives from the browser's cache is locked too", async ({
   await phone.openRecord('Submitted');
   await phone.launch('/home');
   await phone.handOver();
-  await phone.page.evaluate(() => history.go(-2));
+  await phone.page.evaluate(() => history.go(-4));
   await phone.page.waitForTimeout(1000);
   await phone.isOn('Observer Mode');
   await expect(phone.page.getByText(WENT_WELL)).toHaveCount(0);

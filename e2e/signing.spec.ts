@@ -1,3 +1,4 @@
+import { devices } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { WENT_WELL, withoutRow } from './support/samples';
 
@@ -74,6 +75,16 @@ test('Hand back shows from the start, and leaves the text its room above a keybo
   await expect(handBack).not.toBeInViewport();
   await page.setViewportSize({ width: 375, height: 667 });
   await expect(handBack).toBeInViewport({ ratio: 0.99 });
+});
+
+test.describe('on an iPhone, whose keyboard covers the page', () => {
+  test.use({ userAgent: devices['iPhone 13'].userAgent });
+
+  test('Hand back stays at the bottom, clear of the text', async ({ phone }) => {
+    await phone.write('What went well', WENT_WELL);
+    const { y } = await phone.button('Hand back to learner').boundingBox();
+    expect(y).toBeGreaterThan(590);
+  });
 });
 
 for (const [name, edits] of Object.entries({

@@ -6,7 +6,8 @@ import { drop } from './ward-wifi';
 export const LATENCY_MS = 150;
 export const EVERYTHING = /./;
 export const WORKER = /^GET \/service-worker\.js/;
-export const FAILED_IMPORT = /Failed to fetch dynamically imported module/;
+/** One that times out is reported without a message. */
+export const FAILED_IMPORT = /Failed to fetch dynamically imported module|^Error$/;
 
 export function laterScreens() {
   const holdsThem = (file) =>

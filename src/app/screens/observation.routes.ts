@@ -1,5 +1,5 @@
 import { inject } from '@angular/core';
-import { CanActivateFn, CanDeactivateFn, Router, Routes } from '@angular/router';
+import { CanActivateFn, CanDeactivateFn, CanMatchFn, Router, Routes } from '@angular/router';
 import { awaitsPlan } from '../../rules';
 import { injectWorkspace } from '../records/workspaces';
 import { LearningPlanScreen } from './learning-plan/learning-plan-screen';
@@ -14,7 +14,7 @@ const blockBack: CanDeactivateFn<unknown> = (_screen, _route, _state, { url }) =
   inject(Gate).mayLeaveFor(url);
 
 /** The steps stay in the browser's history after the hand-over, and Back must pass them by. */
-const notAfterHandOver: CanActivateFn = () => {
+const notAfterHandOver: CanMatchFn = () => {
   const router = inject(Router);
   return !router.url.startsWith('/plan/') || router.parseUrl('/home');
 };
@@ -29,7 +29,7 @@ export const observationRoutes: Routes = [
   ...['start', 'start/encounter', 'start/observer'].map((path) => ({
     path,
     component: StartScreen,
-    canActivate: [notAfterHandOver],
+    canMatch: [notAfterHandOver],
   })),
   {
     path: 'observer/:id',

@@ -26,12 +26,14 @@
   --padding-start: 0;
   --padding-end: 0;
   font-size: 0.9375rem;
+  text-align: start;
 }
 
 /* Stays in view, so that the first part of the form does not look like the whole. */
 .hand-back {
   position: sticky;
-  bottom: calc(-1 * var(--padding-bottom));
+  /* On iOS, Ionic pads the page by the keyboard's height. */
+  bottom: calc(-1 * (var(--padding-bottom) + var(--keyboard-offset)));
   z-index: 3;
   margin: 0 calc(-1 * var(--gutter-end)) calc(-1 * var(--padding-bottom))
     calc(-1 * var(--gutter-start));

@@ -4,10 +4,12 @@
 
   @if (picking()) {
     <h2 appTakesFocus>Choose a different observer</h2>
-    @if (outOfTries()) {
-      <p class="notice bad" role="alert"><strong>The surname did not match three times</strong></p>
-    }
-    <p class="notice">The feedback is kept, for whoever wrote it to sign.</p>
+    <p class="notice" role="alert" [class.bad]="outOfTries()">
+      @if (outOfTries()) {
+        <strong>The surname did not match three times</strong>
+      }
+      The feedback is kept, for its author to sign.
+    </p>
     <app-observer-picker [observers]="otherObservers()" [(chosen)]="replacement" />
   } @else if (draft) {
     @let controls = form.fields.controls;

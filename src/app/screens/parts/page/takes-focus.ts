@@ -5,9 +5,11 @@ import { afterNextRender, Directive, ElementRef, inject } from '@angular/core';
 export class TakesFocus {
   constructor() {
     const element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-    afterNextRender(() => {
+    const takeFocus = async (): Promise<void> => {
+      // This also waits for a new page's content, in which nothing can be focused before.
+      await element.closest('ion-content')?.scrollToTop();
       element.focus({ preventScroll: true });
-      void element.closest('ion-content')?.scrollToTop();
-    });
+    };
+    afterNextRender(() => void takeFocus());
   }
 }
