@@ -1,25 +1,9 @@
-import { copyFileSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
-import Sqlite from 'better-sqlite3';
 import { expect, test } from './support/fixtures';
 import { observation, PLAN, TO_IMPROVE, WENT_WELL, withoutRow } from './support/samples';
 import { answer, API, checkpoint, hang, drop, SUBMIT } from './support/ward-wifi';
 
 const HISTORY = /^GET \/me\/observations/;
 const unauthorized = answer(401, { error: 'Sign in again' });
-
-/** Backs the school up, and gives a function that restores it as the manual says. */
-async function backUp(service) {
-  const backup = join(service.scratch.path, 'backup.sqlite');
-  expect(await service.run('backup', backup)).toMatchObject({ code: 0 });
-  return async () => {
-    await service.stop();
-    const path = join(service.env.DATA_DIR, 'demo.sqlite');
-    for (const end of ['-wal', '-shm']) rmSync(path + end, { force: true });
-    copyFileSync(backup, path);
-    await service.start();
-  };
-}
 
 test('every field goes from typing to the export, and again after a restore', async ({
   phone,
@@ -36,7 +20,7 @@ test('every field goes from typing to the export, and again after a restore', as
   };
   await page.clock.install({ time: new Date('2027-01-12T10:00:00Z') });
   await phone.signIn();
-  const restore = await backUp(service);
+  const restore = await service.backUp();
   await phone.handOver({ type: 'Arterial blood gas', observer: 'Inés Sánchez' });
   await phone.tap('Comments by domain (optional)');
   for (const label of Object.keys(comments)) await phone.write(label, `On ${label}: “né”\nLine 2`);
@@ -71,11 +55,10 @@ test('every field goes from typing to the export, and again after a restore', as
   });
 
   await restore();
+  await service.importRoster({ 'observers.csv': withoutRow('obs-02') });
   expect(await service.exported()).toEqual([]);
   await phone.killAndRelaunch();
-  await expect
-    .poll(() => service.exported())
-    .toEqual([{ ...row, submittedAt: expect.any(String) }]);
+  await expect.poll(() => service.exported()).toEqual([row]);
   await phone.seesCount('1 / 5');
 });
 
@@ -85,7 +68,7 @@ test('sign-out after a restore sends the only copy before it promises anything',
   wifi,
 }) => {
   await phone.signIn();
-  const restore = await backUp(service);
+  const restore = await service.backUp();
   await phone.completeObservation();
   await phone.seesCount('1 / 5');
   await restore();
@@ -102,7 +85,7 @@ test('a lost record whose text has left the device stops counting, and Home says
   service,
 }) => {
   await phone.signIn();
-  const restore = await backUp(service);
+  const restore = await service.backUp();
   await phone.completeObservation();
   await phone.seesCount('1 / 5');
   await phone.dropCopies();
@@ -128,11 +111,7 @@ test('redacted words leave the open screen and the device at the next refresh', 
   await phone.completeObservation({ wentWell: 'You put Mrs Pemberton at ease quickly.' });
   await phone.openRecord('Submitted');
   await phone.sees('Mrs Pemberton');
-  const database = new Sqlite(join(service.env.DATA_DIR, 'demo.sqlite'));
-  database.exec(
-    `UPDATE observations SET document = replace(document, 'Mrs Pemberton', '[removed]')`,
-  );
-  database.close();
+  await service.pipe('Mrs Pemberton', 'redact', (await service.exported())[0].id);
   await page.evaluate(() => dispatchEvent(new Event('online')));
   await phone.sees('You put [removed] at ease');
   await expect.poll(async () => JSON.stringify(await phone.stored())).not.toContain('Pemberton');

@@ -21,7 +21,8 @@ export async function startInProcess({ trustedProxies } = {}) {
   const scratch = new Scratch();
   const path = join(scratch.path, 'test.sqlite');
   const database = openDatabase(path);
-  const useRoster = (edits) => importRoster(database, readRoster(csvFolder(scratch.roster(edits))));
+  const useRoster = (edits) =>
+    importRoster(database, readRoster(csvFolder(scratch.roster(edits))), true);
   const roster = new RosterQueries(database);
   useRoster();
 

@@ -1,11 +1,17 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
+import { copyFileSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { basename, join } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { ApiClient } from './api-client';
 import { Scratch } from './samples';
 
 export const CLI = 'dist/server/cli.js';
+
+/** A command's environment in which it is always that day. */
+export const onDay = (day) => ({
+  NODE_OPTIONS: `--import=data:text/javascript,Date.now=()=>${Date.parse(`${day}T12:00Z`)}`,
+});
 
 /** The built command line, with a data folder of its own. */
 export class Service {
@@ -72,6 +78,28 @@ export class Service {
     const { code, stdout, stderr } = await this.run('import', this.scratch.roster(edits));
     if (code !== 0) throw new Error(stderr);
     return stdout;
+  }
+
+  /** Gives a function that restores the backup, by the manual's steps or onto a new disk. */
+  async backUp() {
+    const backup = join(this.scratch.path, 'backup.sqlite');
+    const { code, stderr } = await this.run('backup', backup);
+    if (code !== 0) throw new Error(stderr);
+    return async ({ diskIsLost = false } = {}) => {
+      await this.stop();
+      const isLost = (name) => diskIsLost || name.startsWith(basename(this.databasePath));
+      for (const name of readdirSync(this.env.DATA_DIR).filter(isLost)) {
+        rmSync(join(this.env.DATA_DIR, name));
+      }
+      copyFileSync(backup, this.databasePath);
+      await this.start();
+    };
+  }
+
+  filesHolding(pattern) {
+    return readdirSync(this.env.DATA_DIR).filter((file) =>
+      pattern.test(readFileSync(join(this.env.DATA_DIR, file), 'latin1')),
+    );
   }
 
   async exported() {

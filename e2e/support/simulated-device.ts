@@ -14,6 +14,8 @@ import { SchoolApi } from '../../src/app/school/school-api';
 export class SimulatedDevice {
   readonly entries = new Map();
   storageIsFull = false;
+  /** For a device with room for some writes and not for others. */
+  hasNoRoomFor = () => false;
   private running;
   private preferences;
 
@@ -30,7 +32,9 @@ export class SimulatedDevice {
       remove: whileAlive(({ key }) => void this.entries.delete(key)),
       set: whileAlive(({ key, value }) => {
         const grows = value.length > (this.entries.get(key)?.length ?? 0);
-        if (this.storageIsFull && grows) throw new DOMException('Full', 'QuotaExceededError');
+        if ((this.storageIsFull && grows) || this.hasNoRoomFor(key)) {
+          throw new DOMException('Full', 'QuotaExceededError');
+        }
         this.entries.set(key, value);
       }),
     };

@@ -16,6 +16,8 @@ export const Summary = v.object({
   observerName: v.string(),
   createdAt: v.string(),
   submittedAt: v.nullable(v.string()),
+  /** Shows the service, after a restore, that it had accepted this record. */
+  seal: v.optional(v.string()),
 });
 export type Summary = v.InferOutput<typeof Summary>;
 

@@ -151,14 +151,14 @@ export function acknowledge(stored: Observation): Change {
   return when(({ status }) => status !== 'Submitted', { ...stored, ...BLANK, open: undefined });
 }
 
-/** The service has lost a record that it had accepted. A whole copy is queued again. */
+/** The service has lost a record that it had accepted. A whole copy is queued again, as it was. */
 export function recall(
   summary: Summary,
   receipt: DeviceRecord | null,
   copy: Copy | null,
 ): DeviceRecord {
   if (receipt && receipt.status !== 'Submitted') return receipt;
-  const record = { ...NOT_IN_SUMMARY, ...summary, ...receipt, ...copy, submittedAt: null };
+  const record = { ...NOT_IN_SUMMARY, ...summary, ...receipt, ...copy };
   return copy && record.attestedAt
     ? { ...record, status: 'Queued' }
     : { ...record, status: 'Rejected', serverError: LOST };

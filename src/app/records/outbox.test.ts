@@ -55,6 +55,7 @@ test.each([
   ],
   ['its own body, reflected', (sent) => ({ status: 200, body: sent }), 'Queued'],
   ['a JSON 422', () => ({ status: 422, body: { error: 'No' } }), 'Rejected'],
+  ['a 401', () => ({ status: 401, body: { error: 'Sign in again' } }), 'Queued'],
   ['a JSON 400', () => ({ status: 400, body: { error: 'No' } }), 'Queued'],
 ])('a record answered with %s', async (_name, reply, expected) => {
   const { status } = await submitTo(reply);

@@ -50,8 +50,8 @@ export class Outbox {
 
   /** If the answer cannot be stored, the record stays Queued and a resend gets it again. */
   private async send(id: string): Promise<void> {
-    const record = this.store.get(id);
-    if (record?.status !== 'Queued') return;
+    const record = await this.store.reread(id);
+    if (this.stopped || record?.status !== 'Queued') return;
     try {
       const accepted = await this.api.submit(record);
       if (this.stopped) return;

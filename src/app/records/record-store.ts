@@ -5,36 +5,48 @@ import type { DeviceStorage } from '../device/storage';
 
 const FOLDER = 'record/';
 
+/** Gives what is to be stored in place of a record. Null is no record. */
+type Replacement = (stored: DeviceRecord | null) => DeviceRecord | null;
+
 /** The observations begun on this device, one key each. Its signals show only what is stored. */
 export class RecordStore {
   private readonly byId = signal<ReadonlyMap<string, DeviceRecord>>(new Map());
-  private readonly damaged = signal(0);
+  private readonly damagedIds = signal<readonly string[]>([]);
 
   readonly records = computed(() => [...this.byId().values()]);
-  readonly damagedCount = this.damaged.asReadonly();
+  readonly damagedCount = computed(() => this.damagedIds().length);
   /** While subscribed, follows other tabs' writes and emits each record's id. */
   readonly changedElsewhere: Observable<string>;
 
   constructor(private readonly storage: DeviceStorage) {
-    const reread = async (id: string): Promise<string> => {
-      await this.change(id).catch(() => undefined);
-      return id;
-    };
-    this.changedElsewhere = storage.changedElsewhere(FOLDER).pipe(concatMap(reread), share());
+    this.changedElsewhere = storage.changedElsewhere(FOLDER).pipe(
+      concatMap((id) => this.reread(id).then(() => id)),
+      share(),
+    );
   }
 
   load(): Promise<void> {
     return this.storage.inTurn(async () => {
-      const ids = await this.storage.list(FOLDER);
-      const reads = await Promise.allSettled(ids.map((id) => this.read(id)));
-      const records = reads.flatMap((read) => (read.status === 'fulfilled' && read.value) || []);
-      this.byId.set(new Map(records.map((record) => [record.id, record])));
-      this.damaged.set(reads.filter(({ status }) => status === 'rejected').length);
+      const ids = await this.storedIds();
+      const records = await Promise.all(ids.map((id) => this.read(id).catch(() => null)));
+      const whole = records.filter((record) => record !== null);
+      this.byId.set(new Map(whole.map((record) => [record.id, record])));
+      this.damagedIds.set(ids.filter((id) => !this.get(id)));
     });
+  }
+
+  storedIds(): Promise<string[]> {
+    return this.storage.list(FOLDER);
   }
 
   get(id: string): DeviceRecord | undefined {
     return this.byId().get(id);
+  }
+
+  /** A tab that was frozen may not have heard of the latest write. */
+  async reread(id: string): Promise<DeviceRecord | undefined> {
+    await this.change(id).catch(() => undefined);
+    return this.get(id);
   }
 
   change(id: string, ...changes: Change[]): Promise<void> {
@@ -42,17 +54,26 @@ export class RecordStore {
   }
 
   /** Starts from what is stored now, which another tab may have moved on or deleted. */
-  put(id: string, next: (stored: DeviceRecord | null) => DeviceRecord | null): Promise<void> {
+  put(id: string, next: Replacement): Promise<void> {
+    return this.storage.inTurn(async () => this.replace(id, await this.read(id), next));
+  }
+
+  /** For a record that the service has accepted. Its word also replaces a damaged entry. */
+  putAccepted(id: string, next: Replacement): Promise<void> {
     return this.storage.inTurn(async () => {
-      const stored = await this.read(id);
-      const record = next(stored);
-      if (!record) await this.storage.remove(FOLDER + id);
-      else if (record !== stored) await this.storage.write(FOLDER + id, record);
-      const records = new Map(this.byId());
-      if (record) records.set(id, record);
-      else records.delete(id);
-      this.byId.set(records);
+      await this.replace(id, await this.read(id).catch(() => null), next);
+      this.damagedIds.update((ids) => ids.filter((other) => other !== id));
     });
+  }
+
+  private async replace(id: string, stored: DeviceRecord | null, next: Replacement): Promise<void> {
+    const record = next(stored);
+    if (!record) await this.storage.remove(FOLDER + id);
+    else if (record !== stored) await this.storage.write(FOLDER + id, record);
+    const records = new Map(this.byId());
+    if (record) records.set(id, record);
+    else records.delete(id);
+    this.byId.set(records);
   }
 
   private read(id: string): Promise<DeviceRecord | null> {

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { observation, PLAN, TO_IMPROVE, WENT_WELL } from '../../../e2e/support/samples';
 import { emptyRead, ENCOUNTER, SimulatedDevice } from '../../../e2e/support/simulated-device';
 import { checkpoint } from '../../../e2e/support/ward-wifi';
@@ -10,8 +10,11 @@ beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
 const settle = () => vi.advanceTimersByTimeAsync(0);
+const REDACTED = 'Open questions to [removed].';
+const keyOf = (name) => `learner:s1001/${name}`;
 const NAMES = { rotationName: 'Medicine', encounterTypeName: 'History', observerName: 'Okafor' };
-const accepted = (changes) => accept(observation({ ...NAMES, ...changes }), new Date());
+const accepted = (changes) => sealed(observation({ ...NAMES, ...changes }));
+const sealed = (record) => ({ ...accept(record, new Date()), seal: 'seal' });
 
 /** A device, and a stand-in for the service whose records a test can change behind its back. */
 class School {
@@ -21,7 +24,7 @@ class School {
   holdEcho;
   device = new SimulatedDevice(async ({ method, url, body, tag }) => {
     if (method === 'POST') {
-      const stored = this.records.find(({ id }) => id === body.id) ?? accept(body, new Date());
+      const stored = this.records.find(({ id }) => id === body.id) ?? sealed(body);
       if (!this.records.includes(stored)) this.records = [...this.records, stored];
       await this.holdEcho?.();
       return { status: 201, body: stored };
@@ -47,6 +50,17 @@ class School {
     await this.app.change(id, writeFeedback(feedback), handBack('Okafor', new Date()));
     await this.app.submit(id, { actionPlan: PLAN, planTargetDate: '2027-03-01' });
     await settle();
+  }
+
+  /** A tab that hears nothing of the first one's writes. */
+  async anotherTab() {
+    const tab = await this.device.open('s1001', 'token');
+    await settle();
+    return tab;
+  }
+
+  redact() {
+    this.records = this.records.map((record) => ({ ...record, wentWell: REDACTED }));
   }
 
   dropCopies() {
@@ -182,4 +196,138 @@ test('on a full device, old text is dropped when the new does not fit', async ()
   school.records = [{ ...school.records[0], wentWell: 'You reassured [removed] at once.' }];
   await app.refresh();
   expect(school.onDevice).not.toContain('Mr Li');
+});
+
+test('a history that an older app stored without seals is downloaded again', async () => {
+  const school = new School();
+  school.records = [accepted()];
+  await school.launch();
+  for (const [key, value] of school.device.entries) {
+    school.device.entries.set(key, value.replace(',"seal":"seal"', ''));
+  }
+  await school.launch();
+  expect(school.historyStatuses).toEqual([200, 200]);
+  expect(await school.app.textOf(school.records[0].id)).toHaveProperty('seal');
+});
+
+test('a history that could not be stored is not vouched for by its tag', async () => {
+  const school = new School();
+  school.records = [accepted()];
+  await school.launch();
+  school.records = [...school.records, accepted()];
+  school.device.hasNoRoomFor = (key) => key === keyOf('history');
+  await school.launch();
+  school.device.hasNoRoomFor = () => false;
+  expect((await school.launch()).observations()).toHaveLength(2);
+});
+
+describe('recalling what a restore has lost', () => {
+  let school;
+  beforeEach(async () => {
+    school = new School();
+    await school.launch();
+    for (const id of ['a', 'b']) await school.submit(id);
+    await school.launch();
+    school.records = [];
+  });
+  const keepUnsent = () => (school.holdEcho = () => new Promise(() => undefined));
+
+  test('leaves one copy of each text, which is the record', async () => {
+    keepUnsent();
+    await school.launch();
+    expect([...school.device.entries.keys()].filter((key) => key.includes('spare'))).toEqual([]);
+  });
+
+  test('does not overwrite a record that is already on its way', async () => {
+    keepUnsent();
+    // The old list stays, so the next launch finds the same records missing.
+    school.device.hasNoRoomFor = (key) => key === keyOf('history');
+    await school.launch();
+    school.records = [];
+    const app = await school.launch();
+    const queued = { status: 'Queued', wentWell: WENT_WELL };
+    expect(app.unsent()).toMatchObject([queued, queued]);
+  });
+
+  test('sends every record, though the first makes the other copies give way', async () => {
+    const { device } = school;
+    device.hasNoRoomFor = (key) =>
+      key.includes('record/') &&
+      device.entries.has(keyOf('spare/b')) &&
+      school.records.length === 0;
+    await school.launch();
+    expect(school.records).toMatchObject([{ wentWell: WENT_WELL }, { wentWell: WENT_WELL }]);
+  });
+
+  test('sends a record whose own entry is damaged', async () => {
+    school.device.entries.set(keyOf('record/a'), '{"format":1,"val');
+    const app = await school.launch();
+    expect(school.records.map(({ id }) => id).sort()).toEqual(['a', 'b']);
+    expect([app.damagedCount(), app.trouble()]).toEqual([0, null]);
+  });
+});
+
+describe('redacted words', () => {
+  let school;
+  beforeEach(async () => {
+    school = new School();
+    await school.launch();
+  });
+
+  test("do not return with a second tab's late history", async () => {
+    await school.submit('a');
+    const late = checkpoint();
+    school.holdHistory = late.wait;
+    const second = await school.anotherTab();
+    school.holdHistory = undefined;
+    school.redact();
+    await school.app.refresh();
+    late.release();
+    await settle();
+    expect(school.onDevice).not.toContain(WENT_WELL);
+    expect(await second.textOf('a')).toMatchObject({ wentWell: REDACTED });
+  });
+
+  test.each(['a history', 'a record that it never heard was sent'])(
+    'are not resent by a second tab that remembers them from %s',
+    async (source) => {
+      if (source !== 'a history') school.holdEcho = () => Promise.reject(new Error('Lost'));
+      await school.submit('a');
+      const second = await school.device.openTab('s1001', 'token');
+      if (source === 'a history') await second.refresh();
+      school.holdEcho = undefined;
+      school.redact();
+      await school.app.refresh();
+      await settle();
+      school.records = [];
+      await second.refresh();
+      await second.refresh();
+      await settle();
+      expect(school.records).toMatchObject([{ wentWell: REDACTED }]);
+    },
+  );
+
+  test('go from a damaged entry too', async () => {
+    school.holdEcho = () => new Promise(() => undefined);
+    await school.submit('a');
+    const { entries } = school.device;
+    entries.set(keyOf('record/a'), entries.get(keyOf('record/a')).slice(0, -5));
+    school.redact();
+    await school.launch();
+    expect(school.onDevice).not.toContain(WENT_WELL);
+  });
+
+  test('go even if a missing record cannot be recalled', async () => {
+    for (const id of ['a', 'b']) await school.submit(id);
+    school.records = school.records.slice(1);
+    school.redact();
+    school.device.hasNoRoomFor = (key) => key === keyOf('record/a');
+    await school.app.refresh();
+    expect(await school.app.textOf('b')).toMatchObject({ wentWell: REDACTED });
+
+    school.device.hasNoRoomFor = () => false;
+    await school.app.refresh();
+    await settle();
+    expect(school.records.map(({ id }) => id)).toEqual(['b', 'a']);
+  });
 });

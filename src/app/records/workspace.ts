@@ -93,7 +93,7 @@ export class Workspace {
   /** Null if it is not on the device. A reactive caller is run again when it changes. */
   async textOf(id: string): Promise<Narrative | null> {
     const record = this.store.get(id);
-    return record && record.status !== 'Submitted' ? record : this.submitted.copyOf(id);
+    return record && record.status !== 'Submitted' ? record : this.submitted.copies.get(id);
   }
 
   /** Adding an id again does nothing, so a repeated tap makes one record. */

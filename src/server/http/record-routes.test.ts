@@ -78,6 +78,7 @@ describe('a learner submits', () => {
     expect(status).toBe(201);
     expect(body).toEqual({
       ...observation({ id: sent.id }),
+      seal: expect.stringMatching(/^[\w-]{43}$/),
       status: 'Submitted',
       submittedAt: '2027-01-12T12:00:00.000Z',
       rotationName: 'Internal Medicine',

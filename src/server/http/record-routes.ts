@@ -40,9 +40,7 @@ export async function readRoutes(
     roster.observersOf(ownRotationId(request)),
   );
 
-  api.get('/me/observations', (request, reply) =>
-    reply.type('application/json').send(records.historyJson(sessionOf(request).learnerId)),
-  );
+  api.get('/me/observations', (request) => records.historyOf(sessionOf(request).learnerId));
 }
 
 export function submitRoute(
@@ -52,9 +50,9 @@ export function submitRoute(
 ): void {
   api.post('/observations', { errorHandler: refuseUnreadableBody }, async (request, reply) => {
     const { learnerId } = sessionOf(request);
-    const { json, isNew } = await commits.run(() => records.submit(learnerId, request.body));
-    reply.code(isNew ? 201 : 200).type('application/json');
-    return json;
+    const { record, isNew } = await commits.run(() => records.submit(learnerId, request.body));
+    reply.code(isNew ? 201 : 200);
+    return record;
   });
 }
 

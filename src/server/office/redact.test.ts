@@ -1,10 +1,12 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync, watch } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { startInProcess } from '../../../e2e/support/in-process';
 import { observation, WENT_WELL } from '../../../e2e/support/samples';
-import { Service } from '../../../e2e/support/service';
+import { CLI, Service } from '../../../e2e/support/service';
 import { observationWithId, redact } from './redact';
 
 describe('the command, while the service runs', () => {
@@ -23,21 +25,19 @@ describe('the command, while the service runs', () => {
   afterEach(() => service.dispose());
 
   const history = async () => (await maya.call('/me/observations')).body;
-  const filesWithName = () =>
-    readdirSync(service.env.DATA_DIR).filter((file) =>
-      /quixley/i.test(readFileSync(join(service.env.DATA_DIR, file), 'latin1')),
-    );
+  const filesWithName = () => service.filesHolding(/quixley/i);
 
   test('replaces the words in every box of that observation only, and a resend changes nothing', async () => {
     await maya.call('/observations', observation({ wentWell: sent.wentWell }));
     const [before, other] = await history();
     expect(await service.pipe('Jane Quixley\r\n', 'redact', sent.id.toUpperCase())).toEqual({
       code: 0,
-      stdout: 'Replaced 5 times with [removed].\n',
+      stdout: expect.stringMatching(/^Replaced 5 times with \[removed\]\.\nBack up now/),
       stderr: '',
     });
     const after = {
       ...before,
+      seal: expect.any(String),
       wentWell: 'You put [removed] at ease. [removed] said so.',
       toImprove: "Check [removed]'s allergies before the list.",
       domainComments: { history: '[removed]', other: 'No name here' },
@@ -63,21 +63,67 @@ describe('the command, while the service runs', () => {
     expect(await history()).toHaveLength(32);
   });
 
-  test('says so if a reader keeps the old text alive, and a second run erases it', async () => {
+  /** Starts a redaction while a reader is open, and resolves once it says that it is waiting. */
+  async function redactBehindReader() {
     const reader = new Sqlite(service.databasePath).exec('BEGIN; SELECT * FROM observations');
-    expect(await service.pipe('Jane Quixley', 'redact', sent.id)).toMatchObject({
-      code: 1,
-      stderr: 'An export or backup is keeping the old text. Redact again when it ends.\n',
+    const command = spawn(process.execPath, [CLI, 'redact', sent.id, '--demo'], {
+      env: service.env,
     });
+    command.stdin.end('Jane Quixley');
+    expect(String(await once(command.stderr, 'data'))).toContain('Waiting for another program');
+    return { reader, command };
+  }
+
+  test('waits for a reader without holding the write lock, and then succeeds', async () => {
+    const { reader, command } = await redactBehindReader();
+    const writer = new Sqlite(service.databasePath, { timeout: 1000 });
+    writer.exec('BEGIN IMMEDIATE; COMMIT').close();
+    expect((await maya.call('/observations', observation())).status).toBe(201);
     reader.close();
-    await service.pipe('Jane Quixley', 'redact', sent.id);
+    expect(await once(command, 'close')).toEqual([0, null]);
     expect(filesWithName()).toEqual([]);
+  });
+
+  test('finishes a run that was cut short, and says so', async () => {
+    const { reader, command } = await redactBehindReader();
+    command.kill('SIGKILL');
+    await once(command, 'close');
+    reader.close();
+    expect(await service.pipe('Jane Quixley', 'redact', sent.id)).toMatchObject({
+      code: 0,
+      stdout: expect.stringContaining('Finished a redaction that was cut short'),
+    });
+    expect(filesWithName()).toEqual([]);
+    expect((await service.pipe('Jane Quixley', 'redact', sent.id)).code).toBe(1);
+  });
+
+  test('succeeds among submits, and writes nothing outside the data folder', async () => {
+    // Enough for SQLite to need a scratch file.
+    new Sqlite(service.databasePath).exec('CREATE TABLE ballast AS SELECT zeroblob(3e7)').close();
+    const elsewhere = join(service.scratch.path, 'elsewhere');
+    mkdirSync(elsewhere);
+    const written = [];
+    const watcher = watch(elsewhere, (_event, name) => written.push(name));
+    service.env.TMPDIR = elsewhere;
+
+    let result;
+    const done = service.pipe('Jane Quixley', 'redact', sent.id).then((ended) => (result = ended));
+    for (let count = 0; count < 500 && !result; count++) {
+      expect((await maya.call('/observations', observation())).status).toBe(201);
+    }
+    expect(await done).toMatchObject({ code: 0 });
+    watcher.close();
+    expect([filesWithName(), written]).toEqual([[], []]);
   });
 
   test.each([
     ['John Smith', undefined, 'Those words are not in that observation.'],
     [' \n', undefined, 'Give the words to remove, in up to 2000 characters.'],
-    ['Jane Quixley', 'another-id', 'No observation has that id. Copy it from an export.'],
+    [
+      'Jane Quixley',
+      'another-id',
+      'No observation has that id. Copy it from an export. After a restore it may not be back yet: ask the learner to open the app, and try again.',
+    ],
   ])('%j in %s is an error that changes nothing', async (words, id, message) => {
     const before = await history();
     expect(await service.pipe(words, 'redact', id ?? sent.id)).toEqual({
@@ -107,6 +153,19 @@ describe('matching', () => {
     ['王伟', '病人王伟很好', '病人[removed]很好'],
     ['J. (Bed 4)', 'J. (bed 4), not Jo Bed 4', '[removed], not Jo Bed 4'],
     ['Okafor', 'Mr Okafor', 'Mr [removed]'],
+    ['Zoé', 'Zoe, Zoë and Zoey', '[removed], [removed] and Zoey'],
+    ['Sorensen', 'Mr Sørensen, né ici', 'Mr [removed], né ici'],
+    ['Anne-Marie', 'Anne–Marie or Anne Marie', '[removed] or [removed]'],
+    [
+      'Don',
+      "I don't know Don's age. Don’t ask Don.",
+      "I don't know [removed]'s age. Don’t ask [removed].",
+    ],
+    ['Ann', "'Ann' said Ann'll go", "'[removed]' said [removed]'ll go"],
+    ['S', "Mrs S said she's well", "Mrs [removed] said she's well"],
+    ['Neil', "Mr O'Neil", "Mr O'[removed]"],
+    ['やまざき', 'やまさきとやまざき', 'やまさきと[removed]'],
+    ['أحمد', 'السيد احمد هنا', 'السيد [removed] هنا'],
   ])('%s in %j', async (words, text, left) => {
     const sent = observation({ domainComments: { other: text } });
     await maya.call('/observations', sent);

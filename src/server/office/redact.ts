@@ -1,54 +1,59 @@
-import { DOMAINS, FEEDBACK_LIMIT, lengthFault, Observation } from '../../rules';
+import { existsSync, rmSync, writeFileSync } from 'node:fs';
+import { setTimeout as delay } from 'node:timers/promises';
+import { DOMAINS, Observation } from '../../rules';
 import type { Database } from '../database/database';
+import { emptyLog, storeRedacted } from '../database/redactions';
 import { UserError } from '../user-error';
+import { splitterAt } from './phrase';
 
 const BOXES = ['wentWell', 'toImprove', 'actionPlan', ...DOMAINS];
-const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|]/g;
-/** What two keyboards, or two letter cases, spell differently. */
-const ALIKE = [/\s+/g, /['’‘ʼ]/g, /ss|ß/gi, /[iıİ]/gi];
-/** Spares "planning" when the name is Ann. Scripts without case may have no spaces to go by. */
-const EDGE = String.raw`(?!(?<=\p{LC})[\p{LC}\p{M}]|(?<=\d)\d)`;
+const PAUSE_MS = 50;
+const QUIET_TRIES = 40;
+
+/** This file exists from a redaction until its old copies are erased. */
+const markerOf = (database: Database): string => `${database.name}-redacting`;
 
 /** Replaces the words in every box of one observation, and returns how often they stood there. */
 export function redact(database: Database, id: string, words: string): number {
-  const pattern = patternFor(words);
+  const split = splitterAt(words);
   let count = 0;
   const withoutWords = (key: string, text: unknown): unknown => {
     if (!BOXES.includes(key) || typeof text !== 'string') return text;
-    const parts = text.normalize().split(pattern);
+    const parts = split(text);
     count += parts.length - 1;
     return parts.length > 1 ? parts.join('[removed]') : text;
   };
-  const update = database.prepare('UPDATE observations SET document = ? WHERE id = ?');
   const rewrite = database.transaction(() => {
-    const record = observationWithId(database, id);
-    update.run(JSON.stringify(record, withoutWords), record.id);
+    const json = JSON.stringify(observationWithId(database, id), withoutWords);
+    if (count === 0) return;
+    writeFileSync(markerOf(database), '');
+    storeRedacted(database, JSON.parse(json) as Observation);
   });
   rewrite.immediate();
-  // Even with nothing replaced, so that running it again finishes a run that was cut short.
-  eraseOldCopies(database);
   return count;
 }
 
 export function observationWithId(database: Database, id: string): Observation {
   const query = 'SELECT document FROM observations WHERE id = lower(?)';
   const document = database.prepare<[string], string>(query).pluck().get(id);
-  if (!document) throw new UserError('No observation has that id. Copy it from an export.');
-  return JSON.parse(document) as Observation;
+  if (document) return JSON.parse(document) as Observation;
+  throw new UserError(
+    'No observation has that id. Copy it from an export. After a restore it may not be back yet: ask the learner to open the app, and try again.',
+  );
 }
 
-function patternFor(words: string): RegExp {
-  if (lengthFault(words, { ...FEEDBACK_LIMIT, min: 1 })) {
-    throw new UserError(`Give the words to remove, in up to ${FEEDBACK_LIMIT.max} characters.`);
-  }
-  const literal = words.trim().normalize().replace(REGEXP_SYNTAX, '\\$&');
-  const loose = ALIKE.reduce((text, alike) => text.replace(alike, `(?:${alike.source})`), literal);
-  return new RegExp(EDGE + loose + EDGE, 'iu');
+export function hasOldCopies(database: Database): boolean {
+  return existsSync(markerOf(database));
 }
 
 /** Old text stays in pages' spare room until they are rewritten, and in the log until it is cut. */
-function eraseOldCopies(database: Database): void {
+export async function eraseOldCopies(database: Database): Promise<void> {
   database.exec('VACUUM');
-  if (database.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0) return;
-  throw new UserError('An export or backup is keeping the old text. Redact again when it ends.');
+  // SQLite would wait for a reader with the write lock in hand, which holds up the service.
+  database.pragma('busy_timeout = 0');
+  for (let tries = 1; !emptyLog(database); tries++) {
+    if (tries === QUIET_TRIES) console.error('Waiting for another program to finish reading…');
+    await delay(PAUSE_MS);
+  }
+  rmSync(markerOf(database), { force: true });
 }

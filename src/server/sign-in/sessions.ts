@@ -1,6 +1,6 @@
 import type { Statement } from 'better-sqlite3';
 import type { Clock } from '../clock';
-import type { Database } from '../database/database';
+import { Database, signingKeyOf } from '../database/database';
 import { randomSecret } from './secrets';
 
 export interface Session {
@@ -12,7 +12,6 @@ export interface Session {
 export const SESSION_SECONDS = 14 * 24 * 60 * 60;
 
 export class Sessions {
-  /** Kept with the database, so that one database's tokens are worthless against another. */
   readonly signingKey: string;
   private readonly current: Statement<[string, number], Session>;
 
@@ -20,8 +19,7 @@ export class Sessions {
     private readonly database: Database,
     private readonly clock: Clock,
   ) {
-    database.prepare('INSERT OR IGNORE INTO signingKey VALUES (1, ?)').run(randomSecret());
-    this.signingKey = database.prepare('SELECT secret FROM signingKey').pluck().get() as string;
+    this.signingKey = signingKeyOf(database);
     this.current = database.prepare('SELECT * FROM sessions WHERE id = ? AND expiresAt > ?');
   }
 
