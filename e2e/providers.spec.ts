@@ -56,6 +56,15 @@ test.describe('only client_secret_basic', () => {
 });
 
 for (const method of ['client_secret_post', 'client_secret_basic']) {
+  test.describe(`metadata with no methods, where only ${method} works`, () => {
+    test.use({ providerOptions: { authMethods: [method], hidesMethods: true } });
+
+    test('the learner signs in', async ({ phone }) => {
+      await logIn(phone, 'ada');
+      await phone.sees('Ada Byron');
+    });
+  });
+
   test.describe(`a wrong secret by ${method}`, () => {
     test.use({
       settings: { OIDC_CLIENT_SECRET: 'wrong' },

@@ -50,6 +50,11 @@ export async function startProvider(redirectUri, options = {}) {
     findAccount: (_context, sub) => ({ accountId: sub, claims: () => ({ sub, ...claimsOf(sub) }) }),
   });
 
+  provider.use(async (context, next) => {
+    await next();
+    if (options.hidesMethods) delete context.body?.token_endpoint_auth_methods_supported;
+  });
+
   const finished = new Map();
   async function interact(request, response) {
     // Back to a finished login starts it afresh, where oidc-provider alone would show an error.
@@ -80,6 +85,12 @@ export async function startProvider(redirectUri, options = {}) {
     const { pathname, searchParams } = new URL(request.url, url);
     seen.push({ pathname, query: Object.fromEntries(searchParams), headers: request.headers });
     if (pathname.startsWith('/interaction/')) return interact(request, response);
+    // oidc-provider itself takes the secret from either place.
+    const method = request.headers.authorization ? 'client_secret_basic' : 'client_secret_post';
+    if (pathname === '/token' && !authMethods.includes(method)) {
+      const refusal = '{"error":"invalid_client"}';
+      return response.writeHead(401, { 'content-type': 'application/json' }).end(refusal);
+    }
     request.url = request.url.replace(/(?<=[?&]prompt=)[^&]*/, (asked) => prompts[asked] ?? '');
     return answer(request, response);
   });

@@ -13,6 +13,7 @@ const TITLES =
 const GENERATIONS = /^(jr|jnr|junior|sr|snr|senior|ii|iii|iv)$/;
 /** "A", "a.n.", "J-P" or "JP". In lower case, "jp" could be somebody's name. */
 const INITIALS = /^((\p{LC}([.\p{Pd}]+|$))+|\p{Lu}{2,3}\.?)$/u;
+const INITIAL = /^(\p{LC}(\.|$))+$/u;
 /** Keeps a pasted paragraph from being searched for a surname. */
 const MOST_WORDS = 20;
 
@@ -77,6 +78,17 @@ export function surnameMatches(
     }
   }
   return false;
+}
+
+/** A corrected or married name keeps a word of the old one, other than a title or an initial. */
+export function couldBeOnePerson(name: string, otherName: string): boolean {
+  const partsOf = (whole: string): string[] => [
+    whole,
+    ...wordsOf(whole.replace(/\p{Pd}/gu, ' ')).filter(
+      (word) => !isTitle(word) && !INITIAL.test(word),
+    ),
+  ];
+  return partsOf(name).some((part) => isAmong(part, partsOf(otherName)));
 }
 
 function isAmong(name: string, names: string[]): boolean {

@@ -1,9 +1,10 @@
 import { existsSync, mkdirSync, rmSync, statSync, copyFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { version } from '../../package.json';
 import { afterEach, describe, expect, test } from 'vitest';
 import { ApiClient } from '../../e2e/support/api-client';
 import { classmates, observation, withoutRow } from '../../e2e/support/samples';
-import { Service } from '../../e2e/support/service';
+import { onDay, Service } from '../../e2e/support/service';
 
 let service;
 afterEach(() => service.dispose());
@@ -23,6 +24,12 @@ describe('the command line', () => {
     expect(stdout).toMatch(
       /serve +Serve[^]*import PATH +Replace[^]*export \[FILE\] +Write[^]*backup FILE +Copy[^]*redact ID +Remove/,
     );
+  });
+
+  test('--version and the start line name the release', async () => {
+    service = await new Service().start();
+    expect((await service.run('--version')).stdout).toBe(`${version}\n`);
+    expect(service.log).toContain(`Clinical Feedback ${version} (demo) is running`);
   });
 
   test.each([
@@ -136,7 +143,7 @@ describe('import, while the service runs', () => {
   });
 
   test('warns of what would leave a learner stuck, and imports all the same', async () => {
-    service = new Service();
+    service = new Service({ env: onDay('2027-01-12') });
     expect(await service.run('import', 'sample-roster/roster.xlsx')).toMatchObject({
       code: 0,
       stderr: '',
@@ -153,7 +160,35 @@ describe('import, while the service runs', () => {
       'Warning: a and b share a rotation as "Wei Chen, resident"; tell them apart in fullName',
       'Warning: psy-1 is active but has no encounter types',
       'Warning: psy-1 is active but has no observers',
+      'Warning: psy-1 is active, but runs from 2027-03-01 to 2027-04-23; check its column active',
     ]);
+  });
+
+  test('warns when the change of block has been forgotten', async () => {
+    service = new Service({ env: onDay('2026-12-01') });
+    expect((await service.run('import', 'sample-roster')).stderr).toContain(
+      'Warning: paed-1 is not active, but runs from 2026-11-02 to 2026-12-18',
+    );
+    Object.assign(service.env, onDay('2027-01-30'));
+    expect((await service.run('import', 'sample-roster')).stderr).toBe(
+      'Warning: derm-1 is active, but runs from 2027-01-04 to 2027-01-29; check its column active\n',
+    );
+  });
+
+  test.each([
+    ['moved to another block', (text) => text.replace('med-1 paed-1', 'surg-1 paed-1')],
+    ['removed', withoutRow('s1001')],
+    ['given a new id', (text) => text.replace('s1001', 'u77')],
+  ])('warns of the observations of a learner who is %s', async (_name, edit) => {
+    service = await new Service().start();
+    Object.assign(service.env, onDay('2027-01-12'));
+    const maya = await service.as('s1001');
+    for (let count = 0; count < 2; count++) await maya.call('/observations', observation());
+    const folder = service.scratch.roster({ 'learners.csv': edit });
+    expect((await service.run('import', folder)).stderr).toBe(
+      'Warning: s1001 (Maya Lindqvist) is no longer on med-1, so 2 observations there will not show in Progress or on Home\n',
+    );
+    expect((await service.run('import', folder)).stderr).toBe('');
   });
 
   test('stops before it retires most of a class, until --force', async () => {
@@ -164,7 +199,7 @@ describe('import, while the service runs', () => {
     const refused = await service.run('import', classOf(30));
     expect(refused.code).toBe(1);
     expect(refused.stderr).toMatch(
-      /^This would retire 150 of the 179 learners on active rotations:\n[^]*150 retired \(l27, [^]*--force.\nNothing was imported.\n$/,
+      /^This would retire 150 of the 179 learners on active rotations\.\n[^]*150 retired \(l27, [^]*--force.\nNothing was imported.\n$/,
     );
     expect((await service.run('import', classOf(30), '--force')).stdout).toContain('150 retired');
   });
@@ -215,7 +250,7 @@ describe('under load', () => {
     expect(acknowledged.length).toBeGreaterThanOrEqual(100);
     expect(acknowledged.length).toBeLessThan(400);
     expect(await idsAfterRestart(token)).toEqual(expect.arrayContaining(acknowledged));
-    expect(service.log).toMatch(/^(Clinical Feedback \(demo\) is running at \S+ on .*\n)+$/);
+    expect(service.log).toMatch(/^(Clinical Feedback \S+ \(demo\) is running at \S+ on .*\n)+$/);
   });
 
   test('a backup restores each record acknowledged before it', async () => {

@@ -1,5 +1,7 @@
 #!/usr/bin/env node
+import { dirname, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { version as VERSION } from '../../package.json';
 import { backupCommand, exportCommand, importCommand, redactCommand } from './office/commands';
 import { databasePath } from './settings';
 import { UserError } from './user-error';
@@ -19,7 +21,9 @@ Commands:
 Options:
   --demo         Use the demo's database. With serve: a sample roster and a stand-in
                  sign-in page, on 127.0.0.1 only.
-  --force        With import: retire many learners who are on active rotations.
+  --force        With import: go ahead although it retires many people, gives an id
+                 to another name, or reads an id differently.
+  --version      Show the version.
   -h, --help     Show this help.
 
 Environment:
@@ -36,12 +40,15 @@ Environment:
 async function run(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { demo: FLAG, force: FLAG, help: { ...FLAG, short: 'h' } },
+    options: { demo: FLAG, force: FLAG, version: FLAG, help: { ...FLAG, short: 'h' } },
   });
   const [command, target, ...surplus] = positionals;
-  const { demo, force, help } = values;
+  const { demo, force, version, help } = values;
   const path = databasePath(process.env, demo);
+  // SQLite's scratch files can hold feedback. It reads the first on Unix, and the second on Windows.
+  process.env['SQLITE_TMPDIR'] = process.env['TMP'] = resolve(dirname(path));
 
+  if (version) return console.log(VERSION);
   if (help) return console.log(HELP);
   if (force && command !== 'import') throw new UserError('Only import takes --force.');
   if (surplus.length === 0) {

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { version } from '../../package.json';
 import { Database, describeDatabase, openDatabase } from './database/database';
 import { createService } from './http/service';
 import { csvFolder } from './roster/csv-folder';
@@ -31,7 +32,9 @@ export async function serve(env: Environment, demo: boolean): Promise<void> {
 
   const address = await service.listen({ host, port });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void service.close());
-  console.log(`Clinical Feedback${demo ? ' (demo)' : ''} is running at ${address} on ${where}`);
+  console.log(
+    `Clinical Feedback ${version}${demo ? ' (demo)' : ''} is running at ${address} on ${where}`,
+  );
 }
 
 function demoSchool(database: Database): DemoSchool {

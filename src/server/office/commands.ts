@@ -4,13 +4,16 @@ import { createInterface } from 'node:readline/promises';
 import { text } from 'node:stream/consumers';
 import Sqlite from 'better-sqlite3';
 import { describeDatabase, existingDatabase, openDatabase } from '../database/database';
+import { reapplyRedactions } from '../database/redactions';
+import { describeChanges } from '../roster/changes';
 import { csvFolder } from '../roster/csv-folder';
-import { describeChanges, importRoster } from '../roster/import-roster';
+import { importRoster } from '../roster/import-roster';
 import { readRoster } from '../roster/read-roster';
 import { rosterWarnings } from '../roster/warnings';
 import { UserError } from '../user-error';
+import { refuseUnlessReplaceable } from './earlier-export';
 import { exportCsv } from './export-csv';
-import { observationWithId, redact } from './redact';
+import { eraseOldCopies, hasOldCopies, observationWithId, redact } from './redact';
 import { writeWhole } from './whole-file';
 
 export async function importCommand(path: string, from: string, force: boolean): Promise<void> {
@@ -21,8 +24,9 @@ export async function importCommand(path: string, from: string, force: boolean):
   const roster = readRoster(await open(from));
   console.log(`Database: ${describeDatabase(path)}`);
   const database = openDatabase(path);
-  console.log(describeChanges(importRoster(database, roster, force)));
-  for (const warning of rosterWarnings(database)) console.error(`Warning: ${warning}`);
+  const changes = importRoster(database, roster, force);
+  console.log(describeChanges(changes));
+  for (const warning of rosterWarnings(database, changes)) console.error(`Warning: ${warning}`);
 }
 
 export async function exportCommand(path: string, file?: string): Promise<void> {
@@ -32,6 +36,7 @@ export async function exportCommand(path: string, file?: string): Promise<void> 
   if (format !== '.xlsx' && format !== '.csv') {
     throw new UserError(`The file's name must end in .xlsx or .csv, unlike ${file}.`);
   }
+  await refuseUnlessReplaceable(file);
   const write = format === '.csv' ? exportCsv : (await import('./export-workbook')).exportWorkbook;
   // With r+, an opening that Ctrl+C overtakes cannot create the draft again.
   await writeWhole(file, (draft) => write(database, createWriteStream(draft, { flags: 'r+' })));
@@ -42,6 +47,7 @@ export async function backupCommand(path: string, file: string): Promise<void> {
   if (existsSync(file)) throw new UserError(`${file} exists. A backup never overwrites a file.`);
   // Opened without migrating, so that a backup before an upgrade still suits the old release.
   const database = new Sqlite(existingDatabase(path));
+  reapplyRedactions(database);
   await writeWhole(file, (draft) => database.prepare('VACUUM INTO ?').run(draft));
   console.log(`Backed up ${resolve(path)} to ${resolve(file)}`);
 }
@@ -51,8 +57,16 @@ export async function redactCommand(path: string, id: string): Promise<void> {
   // A wrong id is refused before anyone types a name.
   observationWithId(database, id);
   const count = redact(database, id, await (process.stdin.isTTY ? ask() : text(process.stdin)));
-  if (count === 0) throw new UserError('Those words are not in that observation.');
-  console.log(`Replaced ${count} ${count === 1 ? 'time' : 'times'} with [removed].`);
+  if (!hasOldCopies(database)) throw new UserError('Those words are not in that observation.');
+  await eraseOldCopies(database);
+  console.log(
+    count > 0
+      ? `Replaced ${count} ${count === 1 ? 'time' : 'times'} with [removed].`
+      : 'Those words are not in that observation now. Finished a redaction that was cut short.',
+  );
+  console.log(
+    'Back up now, so that a lost disk cannot undo this. Older backups still hold the words.',
+  );
 }
 
 function ask(): Promise<string> {

@@ -15,7 +15,7 @@ export async function exportCsv(database: Database, output: Writable): Promise<v
   const csv = stringify({
     bom: true,
     header: true,
-    columns: OBSERVATIONS.headers.filter((column) => !WORKBOOK_ONLY.includes(column)),
+    columns: Object.keys(OBSERVATIONS.columns).filter((column) => !WORKBOOK_ONLY.includes(column)),
     cast: {
       boolean: String,
       string: (text) => text.replace(TERMINAL_CONTROL, '\ufffd').replace(FORMULA_START, "'"),

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readdirSync, readFileSync, statSync, watch, writeFileSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, statSync, watch, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { parse } from 'csv-parse/sync';
@@ -120,10 +120,24 @@ describe('the workbook', () => {
       { name: 'Observations', views, autoFilter: 'A1:Y2' },
     ]);
     const [, sheet] = worksheets;
-    expect(sheet.getRow(2).height).toBe(4 * 15);
+    expect(sheet.getRow(2).height).toBe(5 * 15);
     expect(sheet.getCell('B2').numFmt).toBe('yyyy-mm-dd hh:mm "UTC"');
     expect(sheet.getCell('M2').style).toMatchObject({ numFmt: '@', alignment: { wrapText: true } });
     expect([sheet.getCell('M1').text, sheet.getColumn('M').width]).toEqual(['wentWell', 80]);
+  });
+
+  test('names the range of each filter, which LibreOffice needs', async () => {
+    const parts = unzipSync(readFileSync(await exportTo('year.xlsx')));
+    expect(strFromU8(parts['xl/workbook.xml']).match(/<definedName .*?</g)).toEqual([
+      '<definedName name="_xlnm._FilterDatabase" localSheetId="0">Progress!$A$1:$J$6<',
+      '<definedName name="_xlnm._FilterDatabase" localSheetId="1">Observations!$A$1:$Y$1<',
+    ]);
+  });
+
+  test('gives wide characters the lines that they need', async () => {
+    await submit('s1001', observation({ wentWell: '患者さんへの説明が丁寧。'.repeat(19) }));
+    const { worksheets } = await new Excel.Workbook().xlsx.readFile(await exportTo('year.xlsx'));
+    expect(worksheets[1].getRow(2).height).toBe(7 * 15);
   });
 });
 
@@ -208,10 +222,21 @@ describe.each(['year.xlsx', 'year.csv'])('the file %s', (name) => {
   const filesThere = () => readdirSync(service.scratch.path).sort();
   const alter = (sql) => new Sqlite(service.databasePath).exec(sql).close();
 
-  test("replaces an older one, and is its owner's alone", async () => {
-    writeFileSync(join(service.scratch.path, name), 'older', { mode: 0o644 });
+  test("replaces an empty file or an earlier export, and is its owner's alone", async () => {
+    writeFileSync(join(service.scratch.path, name), '', { mode: 0o644 });
+    await exportTo(name);
     const { mode, size } = statSync(await exportTo(name));
     expect([mode & 0o777, size > 100]).toEqual([0o600, true]);
+  });
+
+  test.each(['roster.xlsx', 'learners.csv'])('stays if it is a copy of %s', async (roster) => {
+    const path = join(service.scratch.path, name);
+    copyFileSync(join('sample-roster', roster), path);
+    expect(await service.run('export', path)).toMatchObject({
+      code: 1,
+      stderr: `${path} is not an earlier export, so it stays. Give another name.\n`,
+    });
+    expect(readFileSync(path)).toEqual(readFileSync(join('sample-roster', roster)));
   });
 
   test('stays as it was when the export fails midway', async () => {

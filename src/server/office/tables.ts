@@ -2,19 +2,39 @@ import { DOMAINS, Observation, progressOf } from '../../rules';
 import type { Database } from '../database/database';
 import { RosterQueries } from '../roster/roster-queries';
 
+/** How the workbook shows each kind of column. Widths are in characters. */
+export const FORMATS = {
+  code: { width: 19, numFmt: '@' },
+  name: { width: 25, numFmt: '@' },
+  sentence: { width: 45, numFmt: '@' },
+  paragraph: { width: 80, numFmt: '@' },
+  value: { width: 19, numFmt: 'General' },
+  day: { width: 19, numFmt: 'yyyy-mm-dd' },
+  instant: { width: 25, numFmt: 'yyyy-mm-dd hh:mm "UTC"' },
+};
+export type Format = keyof typeof FORMATS;
+
 export interface Table {
   readonly name: string;
-  readonly headers: string[];
+  readonly columns: Readonly<Record<string, Format>>;
   readonly rowsIn: (database: Database) => Iterable<Record<string, unknown>>;
 }
 
 /** A row for each current learner and assigned rotation, also where nothing was submitted. */
 export const PROGRESS: Table = {
   name: 'Progress',
-  headers: [
-    ...['learnerId', 'learnerName', 'programmeYear', 'rotationId', 'rotationName'],
-    ...['startDate', 'endDate', 'completed', 'required', 'complete'],
-  ],
+  columns: {
+    learnerId: 'code',
+    learnerName: 'name',
+    programmeYear: 'value',
+    rotationId: 'code',
+    rotationName: 'name',
+    startDate: 'day',
+    endDate: 'day',
+    completed: 'value',
+    required: 'value',
+    complete: 'value',
+  },
   *rowsIn(database) {
     const roster = new RosterQueries(database);
     const query = database.prepare('SELECT document FROM observations WHERE learnerId = ?').pluck();
@@ -29,16 +49,36 @@ export const PROGRESS: Table = {
   },
 };
 
-/** Every observation, oldest first. */
+/** Every observation, in the order of arrival. */
 export const OBSERVATIONS: Table = {
   name: 'Observations',
-  headers: [
-    ...['id', 'submittedAt', 'learnerId', 'learnerName', 'rotationId', 'rotationName'],
-    ...['encounterTypeId', 'encounterTypeName', 'encounterDomain'],
-    ...['observerId', 'observerName', 'observerRole'],
-    ...['wentWell', 'toImprove', ...DOMAINS.map((domain) => `${domain}Comment`)],
-    ...['actionPlan', 'planTargetDate', 'observerAttested', 'attestedAt', 'createdAt'],
-  ],
+  columns: {
+    id: 'sentence',
+    submittedAt: 'instant',
+    learnerId: 'code',
+    learnerName: 'name',
+    rotationId: 'code',
+    rotationName: 'name',
+    encounterTypeId: 'code',
+    encounterTypeName: 'name',
+    encounterDomain: 'code',
+    observerId: 'code',
+    observerName: 'name',
+    observerRole: 'code',
+    wentWell: 'paragraph',
+    toImprove: 'paragraph',
+    historyComment: 'sentence',
+    examinationComment: 'sentence',
+    procedureComment: 'sentence',
+    communicationComment: 'sentence',
+    criticalAppraisalComment: 'sentence',
+    otherComment: 'sentence',
+    actionPlan: 'sentence',
+    planTargetDate: 'day',
+    observerAttested: 'value',
+    attestedAt: 'instant',
+    createdAt: 'instant',
+  },
   *rowsIn(database) {
     const query = database.prepare<[], { document: string }>(`
       SELECT document, displayName AS learnerName, role AS observerRole, domain AS encounterDomain

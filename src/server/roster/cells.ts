@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { foldName, formatDay } from '../../rules';
-import { DateOrder, possibleDays } from './date-spellings';
+import { DateOrder, possibleDays, SHORT_DATE } from './date-spellings';
 
 /** Reads one tidied cell. An issue's message follows the column's name and the value. */
 export type Cell<T> = v.GenericSchema<string, T>;
@@ -12,6 +12,7 @@ const NO = ['false', 'no', 'n', 'f', '0', 'falsch'];
 const LIST_SEPARATOR = /[\s,;]+/;
 const ROUNDED = /^\d([.,]\d+)?E\+\d+$/i;
 const FORMULA_ERROR = /^#(N\/A|NV|[\p{Lu}/0]+[!?])$/u;
+const DATE_CELL = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
 export const RETYPE_AS_TEXT = 'format the column as Text and enter the ids again';
 
@@ -19,9 +20,16 @@ export const textOrEmpty: Cell<string> = v.pipe(
   v.string(),
   v.maxLength(MAX_TEXT_LENGTH, `is longer than ${MAX_TEXT_LENGTH} characters`),
   v.check((value) => !FORMULA_ERROR.test(value), "is a formula's error"),
+  v.check(
+    (value) => !DATE_CELL.test(value),
+    'is a date, which a spreadsheet has made of it; format the column as Text and enter it again',
+  ),
 );
 
 export const text: Cell<string> = v.pipe(textOrEmpty, v.nonEmpty('is empty'));
+
+/** A lookup of a blank cell gives 0. */
+export const personName: Cell<string> = v.pipe(text, v.regex(/\p{L}/u, 'has no letters'));
 
 export const id: Cell<string> = v.pipe(
   text,
@@ -63,7 +71,11 @@ export const flag: Cell<boolean> = v.pipe(
 
 export function day(order: DateOrder | undefined): Cell<string> {
   return v.pipe(
-    text,
+    v.string(),
+    v.check(
+      (value) => order !== 'unclear' || !SHORT_DATE.test(value),
+      'could begin or end with its year; write the year with four digits',
+    ),
     v.transform((value) => possibleDays(value, order)),
     v.minLength(1, 'is not a date; write it as YYYY-MM-DD'),
     v.check(

@@ -1,27 +1,44 @@
-import { readFileSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import Papa from 'papaparse';
-import { bestHeader, HEADER_SEARCH_ROWS, Line, RosterSource, SheetFault, tidy } from './sheet';
+import {
+  bestHeader,
+  HEADER_SEARCH_ROWS,
+  isCalled,
+  Line,
+  RosterSource,
+  SheetFault,
+  SheetName,
+  tidy,
+} from './sheet';
 
 const MAX_FILE_MEGABYTES = 10;
 const DELIMITERS = [',', ';', '\t'];
 const STRAY_QUOTE = 'a quotation mark on this line is stray or not closed';
 
+/** Google Sheets names a download "Roster - learners.csv". */
+const WORKBOOK_NAME = /^.* - /;
+
 export function csvFolder(folder: string): RosterSource {
+  const files = readdirSync(folder).filter((name) => /^[^.].*\.csv$/i.test(name));
+  const filesOf = (sheet: SheetName): string[] =>
+    files.filter((name) => isCalled(name.replace(WORKBOOK_NAME, ''), sheet));
   return {
     rowWord: 'line',
-    labelOf: (sheet) => `${sheet}.csv`,
+    allowsNotes: false,
+    labelOf: (sheet) => tidy(filesOf(sheet).join(' and ')) || `${sheet}.csv`,
     linesOf: (sheet, columns) => {
-      const text = readText(join(folder, `${sheet}.csv`));
+      const [file, another] = filesOf(sheet);
+      if (!file) throw new SheetFault('the file is missing');
+      if (another) throw new SheetFault('keep only one of these files in the folder');
+      const text = readText(join(folder, file));
       return parseLines(text, delimiterOf(text, columns));
     },
   };
 }
 
 function readText(path: string): string {
-  const file = statSync(path, { throwIfNoEntry: false });
-  if (!file?.isFile()) throw new SheetFault('the file is missing');
-  if (file.size > MAX_FILE_MEGABYTES * 1e6) {
+  if (statSync(path).size > MAX_FILE_MEGABYTES * 1e6) {
     throw new SheetFault(`the file is over the limit of ${MAX_FILE_MEGABYTES} MB`);
   }
   const text = readFileSync(path, 'utf8').replace(/\r\n?/g, '\n');

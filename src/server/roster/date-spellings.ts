@@ -8,14 +8,29 @@ const SPELLINGS = [
   ...YEAR_LAST.flatMap((dayAndMonth) => [`${dayAndMonth} YYYY`, `${dayAndMonth} YY`]),
 ];
 
-export type DateOrder = 'day first' | 'month first';
+/** Three pairs of digits that would do as a year, a month and a day. */
+export const SHORT_DATE = /^(\d\d)[ ./-](?:0\d|1[0-2])[ ./-]([0-2]\d|3[01])\b/;
+
+export type DateOrder = 'day first' | 'month first' | 'unclear';
 
 /** The order that the likes of 2/26/2027 show, unless none does or they disagree. */
 export function dateOrderOf(spellings: string[]): DateOrder | undefined {
+  if (couldBeYearFirst(spellings)) return 'unclear';
   const dayFirst = spellings.some((text) => /^(1[3-9]|[23]\d)[ ./-]+\d\d?[ ./-]/.test(text));
   const monthFirst = spellings.some((text) => /^\d\d?[ ./-]+(1[3-9]|[23]\d)[ ./-]/.test(text));
   if (dayFirst === monthFirst) return undefined;
   return dayFirst ? 'day first' : 'month first';
+}
+
+/** A roster's years lie closer together than its days, which is what tells 04/01/27 from 27/01/04. */
+function couldBeYearFirst(spellings: string[]): boolean {
+  const short = spellings.filter((text) => /^\d\d?[ ./-]\d\d?[ ./-]\d\d?\b/.test(text));
+  if (short.length === 0 || !short.every((text) => SHORT_DATE.test(text))) return false;
+  const spreadOf = (part: number): number => {
+    const numbers = new Set(short.map((text) => Number(SHORT_DATE.exec(text)?.[part])));
+    return Math.max(...numbers) - Math.min(...numbers);
+  };
+  return spreadOf(1) <= spreadOf(2) + 1;
 }
 
 /** Every day that a person could mean: none for a non-date, two for 04/01/2027 with no order. */

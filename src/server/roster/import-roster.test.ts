@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
-import { classmates, Scratch } from '../../../e2e/support/samples';
+import { classmates, Scratch, withoutRow } from '../../../e2e/support/samples';
 import { openDatabase } from '../database/database';
 import { csvFolder } from './csv-folder';
 import { importRoster } from './import-roster';
@@ -83,4 +83,72 @@ test('an observer stored with an invisible character keeps the id that devices k
   load({});
   database.exec(`DELETE FROM rotationObservers; UPDATE observers SET id = id || char(8203)`);
   expect(load({}).observers).toEqual({ added: [], changed: [], retired: [] });
+});
+
+describe('an id that goes to another person', () => {
+  const renamed = (name) => ({
+    'observers.csv': (text) =>
+      text.replace('Amara Okafor,Okafor', `${name},${name.split(' ').at(-1)}`),
+  });
+
+  test.each(['Amara Eze', 'Amarah Okafor', 'Dr AMARA Okafor-Eze', 'Ámara Eze', 'A. Okafor–Eze'])(
+    'Amara Okafor may become %s',
+    (name) => {
+      load({});
+      expect(load(renamed(name)).observers.changed).toEqual(['obs-01']);
+    },
+  );
+
+  test('a successor stops the import until it is forced, whatever title or initial they share', () => {
+    load(renamed('Dr A. Okafor'));
+    expect(() => load(renamed('Dr A. Novak'))).toThrow(
+      /^Observers: id "obs-01" was Dr A. Okafor and would be Dr A. Novak[^]*1 changed[^]*--force/,
+    );
+    expect(new RosterQueries(database).observerName('med-1', 'obs-01')).toBe('Dr A. Okafor');
+    expect(load(renamed('Dr A. Novak'), true).observers.changed).toEqual(['obs-01']);
+  });
+
+  test('so does the id of someone who was retired', () => {
+    load({});
+    load({ 'observers.csv': withoutRow('obs-01') });
+    expect(() => load(renamed('Ben Novak'))).toThrow('was Amara Okafor');
+  });
+
+  test('so does a column of ids that was sorted alone', () => {
+    load(learners('a,Ada Byron,3,med-1\nb,Grace Hopper,3,med-1'));
+    expect(() => load(learners('b,Ada Byron,3,med-1\na,Grace Hopper,3,med-1'))).toThrow(
+      'Learners: id "a" was Ada Byron and would be Grace Hopper',
+    );
+  });
+});
+
+test('cutting most observers needs force', () => {
+  const observers = (count) => ({
+    'observers.csv': (text) =>
+      text +
+      Array.from({ length: count - 8 }, (_, n) => `o${n},Jo Bond,Bond,other,med-1\n`).join(''),
+  });
+  load(observers(400));
+  expect(() => load(observers(70))).toThrow('retire 330 of the 400 observers');
+  expect(load(observers(70), true).observers.retired).toHaveLength(330);
+});
+
+test.each([
+  ['000456', 'Jo Bond'],
+  ['u0456', 'Jo Bond'],
+  ['4-56', 'Jo Eze'],
+  ['2027456', 'Jo Bond'],
+])('an id 456 that now reads %s stops the import', (id, name) => {
+  load(learners('456,Jo Bond,3,med-1'));
+  expect(() => load(learners(`${id},${name},3,med-1`))).toThrow(`id "456" now reads "${id}"`);
+  expect(load(learners('1456,Al Novak,3,med-1')).learners.added).toEqual(['1456']);
+});
+
+test('a slash is refused in a new rotation, and stays in one that was stored', () => {
+  const withSlash = {
+    'rotations.csv': (text) => `${text}2026/27-med,Medicine,yes,5,yes,2027-01-04,2027-02-26`,
+  };
+  expect(() => load(withSlash, true)).toThrow('Rotations: id "2026/27-med" has a slash');
+  database.exec(`INSERT INTO rotations VALUES ('2026/27-med', 'Medicine', 1, 5, 1, '', '', 0)`);
+  expect(load(withSlash).rotations.changed).toEqual(['2026/27-med']);
 });

@@ -1,89 +1,55 @@
 import type { Database } from '../database/database';
-import { RETYPE_AS_TEXT } from './cells';
-import { refusal } from './findings';
+import { RosterChanges, Snapshot, StoredRow, TableChanges, TableName, TABLES } from './changes';
 import type { Roster } from './read-roster';
 import { tidy } from './sheet';
-
-type TableName = keyof Roster;
-type StoredRow = Record<string, string | number> & { id: string };
-type TableChanges = Record<'added' | 'changed' | 'retired', string[]>;
-export type RosterChanges = Record<TableName, TableChanges>;
-
-const LABELS = {
-  rotations: 'Rotations',
-  encounterTypes: 'Encounter types',
-  observers: 'Observers',
-  learners: 'Learners',
-};
-const IDS_SHOWN = 10;
-const USUAL_DEPARTURES = 10;
-const USUAL_SHARE_OF_ACTIVE = 1 / 5;
-const ACTIVE_LEARNERS = `
-  SELECT l.id FROM learners l, json_each(l.rotationIds) JOIN rotations r ON r.id = value
-  WHERE active AND NOT l.retired`;
+import { refuseUnusableIds, stopIfDoubtful } from './stops';
 
 /** Makes the database's roster match this one, in one transaction. */
 export function importRoster(database: Database, roster: Roster, force = false): RosterChanges {
-  const activeLearners = database.prepare<[], string>(ACTIVE_LEARNERS).pluck();
-  return database
-    .transaction(() => {
-      const wereActive = activeLearners.all();
-      const rotations = replaceRows(database, 'rotations', roster.rotations);
-      // A new block may start in the same import that ends the last.
-      const active = new Set([...wereActive, ...activeLearners.all()]);
-      const rotationId = storedSpelling(storedRows(database, 'rotations'));
-      const linked = <Row extends { rotationIds: string[] }>(row: Row): Row => ({
-        ...row,
-        rotationIds: [...new Set(row.rotationIds.map(rotationId))].sort(),
-      });
-      const changes = {
-        rotations,
-        encounterTypes: replaceRows(database, 'encounterTypes', roster.encounterTypes.map(linked)),
-        observers: replaceRows(database, 'observers', roster.observers.map(linked)),
-        learners: replaceRows(database, 'learners', roster.learners.map(linked)),
-      };
-      if (!force) refuseMassRetirement(changes, active);
-      database.exec(`
-        DELETE FROM rotationObservers;
-        INSERT INTO rotationObservers
-          SELECT value, observers.id FROM observers, json_each(rotationIds) WHERE NOT retired`);
-      return changes;
-    })
-    .immediate();
-}
-
-function refuseMassRetirement(changes: RosterChanges, active: Set<string>): void {
-  const { retired } = changes.learners;
-  const midRotation = retired.filter((id) => active.has(id)).length;
-  if (retired.length > USUAL_DEPARTURES && midRotation > active.size * USUAL_SHARE_OF_ACTIVE) {
-    throw refusal([
-      `This would retire ${midRotation} of the ${active.size} learners on active rotations:`,
-      describeChanges(changes),
-      'If that is what you mean, import again with --force.',
-    ]);
-  }
-}
-
-export function describeChanges(changes: RosterChanges): string {
-  const lines = Object.entries(changes).map(([table, { added, changed, retired }]) => {
-    const counts = Object.entries({ added, changed, retired }).map(([verb, ids]) => {
-      const list = ids.slice(0, IDS_SHOWN).map(tidy).join(', ') + (ids[IDS_SHOWN] ? ', …' : '');
-      return `${ids.length} ${verb}${list && ` (${list})`}`;
+  const replaceAll = database.transaction(() => {
+    const before = snapshotOf(database);
+    const replace = (table: TableName, rows: { id: string }[]): TableChanges =>
+      replaceRows(database, table, before[table], rows);
+    const rotations = replace('rotations', roster.rotations);
+    const rotationId = storedSpelling(storedRows(database, 'rotations'));
+    const linked = <Row extends { rotationIds: string[] }>(row: Row): Row => ({
+      ...row,
+      rotationIds: [...new Set(row.rotationIds.map(rotationId))].sort(),
     });
-    return `${LABELS[table as TableName]}: ${counts.join(', ')}`;
+    const changes = {
+      rotations,
+      encounterTypes: replace('encounterTypes', roster.encounterTypes.map(linked)),
+      observers: replace('observers', roster.observers.map(linked)),
+      learners: replace('learners', roster.learners.map(linked)),
+    };
+
+    const proposed = { before, after: snapshotOf(database), changes };
+    refuseUnusableIds(proposed);
+    if (!force) stopIfDoubtful(proposed);
+    database.exec(`
+      DELETE FROM rotationObservers;
+      INSERT INTO rotationObservers
+        SELECT value, observers.id FROM observers, json_each(rotationIds) WHERE NOT retired`);
+    return changes;
   });
-  return lines.join('\n');
+  return replaceAll.immediate();
 }
 
-function replaceRows(database: Database, table: TableName, rows: { id: string }[]): TableChanges {
-  const stored = storedRows(database, table);
-  const leftOver = new Map(stored.map((row) => [row.id, row]));
+function replaceRows(
+  database: Database,
+  table: TableName,
+  stored: Map<string, StoredRow>,
+  rows: { id: string }[],
+): TableChanges {
+  const leftOver = new Map(stored);
   // A learner's id must be what the sign-in says, to the letter.
   const idOf = table === 'learners' ? (id: string): string => id : storedSpelling(stored);
   const columns = [...Object.keys(rows[0] ?? {}), 'retired'];
+  // Setting the id, even to itself, has SQLite search other tables for references to each row.
+  const updates = columns.filter((name) => name !== 'id').map((name) => `${name} = @${name}`);
   const upsert = database.prepare(`
     INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map((name) => `@${name}`).join()})
-    ON CONFLICT (id) DO UPDATE SET ${columns.map((name) => `${name} = @${name}`).join()}`);
+    ON CONFLICT (id) DO UPDATE SET ${updates.join()}`);
   const retire = database.prepare(`UPDATE ${table} SET retired = 1 WHERE id = ?`);
   const changes: TableChanges = { added: [], changed: [], retired: [] };
 
@@ -95,7 +61,6 @@ function replaceRows(database: Database, table: TableName, rows: { id: string }[
     upsert.run(next);
     changes[previous && !previous['retired'] ? 'changed' : 'added'].push(next.id);
   }
-  refuseLostZeros(table, [...leftOver.keys()], new Set(changes.added));
   for (const row of leftOver.values()) {
     if (row['retired']) continue;
     retire.run(row.id);
@@ -104,22 +69,20 @@ function replaceRows(database: Database, table: TableName, rows: { id: string }[
   return changes;
 }
 
-function refuseLostZeros(table: TableName, leftOver: string[], added: Set<string>): void {
-  const faults = leftOver.flatMap((id) => {
-    const bare = /^0+(\d+)$/.exec(id)?.[1] ?? '';
-    const fault = `id "${bare}" was "${id}", so a spreadsheet has dropped its zeros`;
-    return added.has(bare) ? `${LABELS[table]}: ${fault}; ${RETYPE_AS_TEXT}` : [];
-  });
-  if (faults.length > 0) throw refusal(faults);
+function snapshotOf(database: Database): Snapshot {
+  return Object.fromEntries(
+    TABLES.map((table) => [table, storedRows(database, table)]),
+  ) as Snapshot;
 }
 
-function storedRows(database: Database, table: TableName): StoredRow[] {
-  return database.prepare<[], StoredRow>(`SELECT * FROM ${table}`).all();
+function storedRows(database: Database, table: TableName): Map<string, StoredRow> {
+  const rows = database.prepare<[], StoredRow>(`SELECT * FROM ${table}`).all();
+  return new Map(rows.map((row) => [row.id, row]));
 }
 
 /** Records on devices refer to an id as it was first spelled, so a change of case keeps that. */
-function storedSpelling(stored: StoredRow[]): (id: string) => string {
-  const spellings = new Map(stored.map(({ id }) => [tidy(id).toLowerCase(), id]));
+function storedSpelling(stored: Map<string, StoredRow>): (id: string) => string {
+  const spellings = new Map([...stored.keys()].map((id) => [tidy(id).toLowerCase(), id]));
   return (id) => spellings.get(id.toLowerCase()) ?? id;
 }
 

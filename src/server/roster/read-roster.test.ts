@@ -1,4 +1,4 @@
-import { readFileSync, rmSync } from 'node:fs';
+import { copyFileSync, readFileSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, describe, expect, test } from 'vitest';
 import { Scratch } from '../../../e2e/support/samples';
@@ -48,6 +48,8 @@ describe('files as people save them read like clean ones', () => {
       'dates as US Excel saves them': withDates((y, m, d) => `${+m}/${+d}/${y}`),
       'the same with short years': withDates((y, m, d) => `${+m}/${+d}/${y.slice(2)}`),
       'dates as UK Excel saves them': withDates((y, m, d) => `${d}/${m}/${y}`),
+      'UK dates with short years': withDates((y, m, d) => `${d}/${m}/${y.slice(2)}`),
+      'tick boxes below the rows': (text) => text + ',,FALSE,\n'.repeat(1000),
       'German Excel': (text) =>
         withDates((y, m, d) => `${d}.${m}.${y}`)(text)
           .replaceAll(',', ';')
@@ -84,6 +86,17 @@ describe('files as people save them read like clean ones', () => {
       id: 'ali@school.example',
       displayName: name,
     });
+  });
+
+  test('files are found as sheets are, and two of one sheet are refused', () => {
+    const folder = scratch.roster();
+    renameSync(join(folder, 'learners.csv'), join(folder, 'Roster - learners.csv'));
+    renameSync(join(folder, 'encounter-types.csv'), join(folder, 'Encounter Types.CSV'));
+    expect(read(folder)).toEqual(clean);
+    copyFileSync('sample-roster/learners.csv', join(folder, 'Learners.csv'));
+    expect(faultsIn(folder)).toEqual([
+      'Learners.csv and Roster - learners.csv: keep only one of these files in the folder',
+    ]);
   });
 
   test('a one-word name is its own surname', () => {
@@ -159,11 +172,11 @@ describe('a fault is told by file, line and cause', () => {
     ],
     [
       replacing('med-1 surg-1', 'med-1,surg-1'),
-      'learners.csv, line 3: the row has more cells than the header; name each column, and in CSV put quotation marks around a list',
+      'learners.csv, line 3: the row has more cells than the header; name each column, and put quotation marks around a list',
     ],
     [
       (text) => eachLine((line) => `${line},,`)(text.replace('med-1 surg-1', 'med-1,surg-1')),
-      'learners.csv, line 3: the row has more cells than the header; name each column, and in CSV put quotation marks around a list',
+      'learners.csv, line 3: the row has more cells than the header; name each column, and put quotation marks around a list',
     ],
     [
       replacing('Tomás', '"Tomás'),
@@ -183,6 +196,13 @@ describe('a fault is told by file, line and cause', () => {
   ])('%#', (edit, fault) => {
     const [file] = /^[\w.-]+/.exec(fault);
     expect(faultsIn(scratch.roster({ [file]: edit }))).toEqual([fault]);
+  });
+
+  test.each(['-', '/', '.'])('dates such as 27%s01 could begin with their year', (mark) => {
+    const edit = withDates((y, m, d) => [y.slice(2), m, d].join(mark));
+    expect(faultsIn(scratch.roster({ 'rotations.csv': edit }))[0]).toBe(
+      `rotations.csv, line 2: startDate "27${mark}01${mark}04" could begin or end with its year; write the year with four digits`,
+    );
   });
 
   test('a column filled down gives the first hundred and a count', () => {

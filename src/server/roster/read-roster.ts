@@ -22,7 +22,7 @@ export function readRoster(source: RosterSource): Roster {
   const rotationRows = [...reader.rows('rotations', rotationShape([]))];
   const known = new Set(rotationRows.map(({ cells }) => cells['id']?.toLowerCase()));
   const rotationIds = cell.rotationList(known, source.labelOf('rotations'));
-  const { id, text: name } = cell;
+  const { id, text: name, personName } = cell;
 
   const rotationId = v.pipe(rotationIds, v.nonEmpty('names no rotation'));
   const encounterType = v.pipe(
@@ -31,16 +31,19 @@ export function readRoster(source: RosterSource): Roster {
   );
   const role = cell.oneOf(ROLES);
   const observer = v.pipe(
-    v.object({ id, fullName: name, surname: cell.textOrEmpty, role, rotationIds }),
+    v.object({ id, fullName: personName, surname: cell.textOrEmpty, role, rotationIds }),
     v.transform((row) => ({ ...row, surname: row.surname || ifOneWord(row.fullName) })),
     v.forward(
-      v.check(({ surname }) => foldName(surname) !== '', 'has no letters for the observer to type'),
+      v.check(
+        ({ surname }) => /\p{L}/u.test(foldName(surname)),
+        'has no letters for the observer to type',
+      ),
       ['surname'],
     ),
   );
   const learner = v.object({
     id: v.pipe(id, v.transform(learnerIdFrom)),
-    displayName: name,
+    displayName: personName,
     programmeYear: cell.wholeNumber,
     rotationIds,
   });

@@ -6,6 +6,8 @@ export type SheetName = (typeof SHEETS)[number];
 /** Where a roster's sheets come from: a folder of CSV files, or a workbook. */
 export interface RosterSource {
   readonly rowWord: 'line' | 'row';
+  /** In CSV, a value to the right of the header is no note but a row that has slipped. */
+  readonly allowsNotes: boolean;
   labelOf(sheet: SheetName): string;
   /** Each value is tidied. */
   linesOf(sheet: SheetName, columns: string[]): Line[];
@@ -33,6 +35,14 @@ export class SheetFault extends Error {
 }
 
 export const HEADER_SEARCH_ROWS = 20;
+/** Stands for a formula whose result the file does not hold. No column accepts it. */
+export const UNCALCULATED = '#FORMULA!';
+/** A tick box that nobody has ticked reads as false, also in a row that is not in use. */
+const UNUSED_CELL = /^(false|falsch|)$/i;
+
+export function isCalled(name: string, sheet: SheetName): boolean {
+  return foldName(name.replace(/\.csv$/i, '')) === foldName(sheet);
+}
 
 /** Pasted text brings these along. Only the joiners in Persian, Indic names and emoji matter. */
 const INVISIBLE = /(?![\u200c\u200d])\p{Cf}|(?<![\p{sc=Arab}\p{M}\p{So}])[\u200c\u200d]/gu;
@@ -53,7 +63,11 @@ export function bestHeader<T extends Line>(candidates: T[], columns: string[]): 
 }
 
 /** The named columns of the rows below the header. */
-export function* rowsOf(allLines: Line[], columns: string[]): Generator<SheetRow> {
+export function* rowsOf(
+  allLines: Line[],
+  columns: string[],
+  allowsNotes: boolean,
+): Generator<SheetRow> {
   const lines = allLines.filter(({ values }) => values.some(Boolean));
   const header = bestHeader(lines.slice(0, HEADER_SEARCH_ROWS), columns);
   if (!header) throw new SheetFault('there are no rows');
@@ -65,13 +79,19 @@ export function* rowsOf(allLines: Line[], columns: string[]): Generator<SheetRow
   });
   if (faults.length > 0) throw new SheetFault(`the header has ${faults.join(', ')}`, header.number);
 
-  const body = lines.slice(lines.indexOf(header) + 1);
-  if (body.length === 0) throw new SheetFault('there are no rows below the header', header.number);
   // Excel pads the header with empty cells to the width of the longest row.
-  const width = header.values.findLastIndex(Boolean) + 1;
-  for (const { number, values } of body) {
+  const width = allowsNotes ? Infinity : header.values.findLastIndex(Boolean) + 1;
+  let isEmpty = true;
+  for (const { number, values } of lines.slice(lines.indexOf(header) + 1)) {
     const cells: Record<string, string> = {};
     for (const [column, position] of positions) cells[column] = values[position] ?? '';
-    yield { line: number, cells, overflows: values.findLastIndex(Boolean) >= width };
+    const overflows = values.findLastIndex(Boolean) >= width;
+    const isUnused = !overflows && Object.values(cells).every((value) => UNUSED_CELL.test(value));
+    // A header that is merged over two rows shows in both.
+    const repeatsHeader = positions.every(([, at]) => values[at] === header.values[at]);
+    if (isUnused || repeatsHeader) continue;
+    isEmpty = false;
+    yield { line: number, cells, overflows };
   }
+  if (isEmpty) throw new SheetFault('there are no rows below the header', header.number);
 }

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { SHOWN } from './findings';
-import { RosterSource, rowsOf, SheetFault, SheetName, SheetRow } from './sheet';
+import { RosterSource, rowsOf, SheetFault, SheetName, SheetRow, UNCALCULATED } from './sheet';
 
 export type RowShape<Row> = v.GenericSchema<unknown, Row> & { readonly entries: v.ObjectEntries };
 
 const OVERFLOW =
-  'the row has more cells than the header; name each column, and in CSV put quotation marks around a list';
+  'the row has more cells than the header; name each column, and put quotation marks around a list';
 
 /** Checks each sheet's rows against a shape, and gathers the faults of all. */
 export class TableReader {
@@ -17,7 +17,7 @@ export class TableReader {
   *rows(sheet: SheetName, shape: RowShape<unknown>): Iterable<SheetRow> {
     const columns = Object.keys(shape.entries);
     try {
-      yield* rowsOf(this.source.linesOf(sheet, columns), columns);
+      yield* rowsOf(this.source.linesOf(sheet, columns), columns, this.source.allowsNotes);
     } catch (error) {
       if (!(error instanceof SheetFault)) throw error;
       this.report(sheet, error.line, error.message);
@@ -61,6 +61,9 @@ export class TableReader {
 function causeOf(issue: v.BaseIssue<unknown>, cells: SheetRow['cells']): string {
   const column = v.getDotPath(issue) ?? '';
   const value = cells[column];
+  if (value === UNCALCULATED) {
+    return `${column} is a formula with no stored result; open and save the file in a spreadsheet`;
+  }
   return value ? `${column} ${quote(value)} ${issue.message}` : `${column} is empty`;
 }
 

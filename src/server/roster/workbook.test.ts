@@ -1,10 +1,11 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Excel from 'exceljs';
-import { unzipSync, zipSync } from 'fflate';
-import { writeXlsx } from 'hucre/xlsx';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { writeOds, writeXlsx } from 'hucre';
 import { afterAll, describe, expect, test } from 'vitest';
 import { Scratch } from '../../../e2e/support/samples';
+import { Service } from '../../../e2e/support/service';
 import { csvFolder } from './csv-folder';
 import { readRoster } from './read-roster';
 import { workbook } from './workbook';
@@ -25,6 +26,33 @@ async function readEdited(edit) {
 }
 const set = (sheet, address, value) => (book) =>
   (book.getWorksheet(sheet).getCell(address).value = value);
+
+const withFormat = (sheet, address, value, numFmt) => (book) =>
+  Object.assign(book.getWorksheet(sheet).getCell(address), { value, style: { numFmt } });
+
+const STRINGS = 'xl/sharedStrings.xml';
+const LEARNERS = 'xl/worksheets/sheet4.xml';
+const cellAs = (address, xml) => (sheet) =>
+  sheet.replace(new RegExp(`<c r="${address}".*?</c>`), xml);
+const lastRow = (cells) => (sheet) =>
+  sheet.replace('</sheetData>', `<row r="1048576">${cells}</row></sheetData>`);
+const inline = (address, content) => `<c r="${address}" t="inlineStr"><is>${content}</is></c>`;
+
+/** Writes the template as other programs write XML. Each edit maps a part's text to new. */
+function writeParts(edits) {
+  const parts = unzipSync(readFileSync(TEMPLATE));
+  for (const [name, edit] of Object.entries(edits)) {
+    const xml = strFromU8(parts[name]);
+    expect(edit(xml) === xml).toBe(false);
+    parts[name] = strToU8(edit(xml));
+  }
+  writeFileSync(path, zipSync(parts, { level: 1 }));
+}
+
+async function readParts(edits) {
+  writeParts(edits);
+  return readRoster(await workbook(path));
+}
 
 describe('the template', () => {
   test('equals the sample', async () => {
@@ -64,6 +92,17 @@ describe('a workbook reads like the CSV files', () => {
       'with part of a name in bold': set('learners', 'B2', {
         richText: [{ text: 'Maya ' }, { text: 'Lindqvist', font: { bold: true } }],
       }),
+      'with tick boxes down to row 1,000': (book) => {
+        for (let row = 6; row <= 1000; row++) set('rotations', `C${row}`, false)(book);
+      },
+      'with notes to the right': (book) => {
+        for (const address of ['F1', 'F3', 'G2', 'F9']) set('learners', address, 'Ask Jo')(book);
+      },
+      'with a header merged over two rows': (book) => {
+        const sheet = book.getWorksheet('learners');
+        sheet.spliceRows(2, 0, []);
+        for (const column of 'ABCD') sheet.mergeCells(`${column}1:${column}2`);
+      },
       'with a list on several lines': set('learners', 'D3', 'med-1\nsurg-1\u200b'),
     }),
   )('%s', async (_name, edit) => {
@@ -78,6 +117,93 @@ describe('a workbook reads like the CSV files', () => {
   });
 
   test.each([
+    ['000000', '000456'],
+    ['"u"0000', 'u0456'],
+    ['"u"General', 'u456'],
+    ['@', '456'],
+  ])('the id 456 formatted as %s is %s', async (format, id) => {
+    const { learners } = await readEdited(withFormat('learners', 'A2', 456, format));
+    expect(learners[0].id).toBe(id);
+  });
+
+  test('a merged cell holds for each of its rows', async () => {
+    const lists = await readEdited((book) => book.getWorksheet('learners').mergeCells('D2:D4'));
+    expect(lists.learners.map(({ rotationIds }) => rotationIds.join(' '))).toEqual(
+      Array(3).fill('med-1 paed-1 derm-1'),
+    );
+    const { learners } = await readEdited((book) => {
+      for (const column of 'ABC') book.getWorksheet('learners').mergeCells(`${column}2:${column}3`);
+    });
+    expect(learners.map(({ id }) => id)).toEqual(['s1001', 's1003']);
+    expect(learners[0].rotationIds).toContain('surg-1');
+  });
+
+  test.each([
+    ['<c r="D2" t="s"/>'],
+    ['<c r="D2" s="1" t="s"></c>'],
+    ['<c r="D2" t="s"><v/></c>'],
+    ['<c r="D2" t="str"><f>""</f><v></v></c>'],
+  ])('%s is empty', async (xml) => {
+    const { learners } = await readParts({ [LEARNERS]: cellAs('D2', xml) });
+    expect(learners[0].rotationIds).toEqual([]);
+  });
+
+  const GUIDE = '<rPh sb="0" eb="1"><t>マヤ</t></rPh>';
+  test.each(
+    Object.entries({
+      'plain text before a run': {
+        [STRINGS]: (xml) =>
+          xml.replace(
+            '<t>Maya Lindqvist</t>',
+            '<t xml:space="preserve">Maya </t><r><t>Lindqvist</t></r>',
+          ),
+      },
+      'the same in an inline string': {
+        [LEARNERS]: cellAs('B2', inline('B2', '<t>Maya </t><r><t>Lindqvist</t></r>')),
+      },
+      'a phonetic run': { [LEARNERS]: cellAs('B2', inline('B2', `<t>Maya Lindqvist</t>${GUIDE}`)) },
+      'the same with a prefix on each element': {
+        [LEARNERS]: (xml) =>
+          cellAs(
+            'B2',
+            inline('B2', `<t>Maya Lindqvist</t>${GUIDE}`),
+          )(xml).replace(/<(\/?)(?=\w)/g, '<$1x:'),
+      },
+      'empty formatted cells far away': {
+        [LEARNERS]: (xml) =>
+          lastRow('<c r="A1048576" s="1"/>')(xml).replace('</row>', '<c r="Z1" s="1"/></row>'),
+      },
+    }),
+  )('with %s', async (_name, edits) => {
+    expect(await readParts(edits)).toEqual(sample);
+  });
+
+  test('a real row past the limit is refused, not cut', async () => {
+    const edits = { [LEARNERS]: lastRow(inline('A1048576', '<t>s9</t>')) };
+    await expect(readParts(edits)).rejects.toThrow(
+      'sheet learners: there are rows below the limit of row 99999',
+    );
+  });
+
+  test.each([
+    '<c r="D2"><f>X1</f></c>',
+    '<c r="D2" t="str"><f>X1</f></c>',
+    '<c r="D2"><f>X1</f><v/></c>',
+  ])('%s is refused', async (xml) => {
+    await expect(readParts({ [LEARNERS]: cellAs('D2', xml) })).rejects.toThrow(
+      'sheet learners, row 2: rotationIds is a formula with no stored result; open and save',
+    );
+  });
+
+  test.each([
+    [
+      set('learners', 'B2', { formula: 'X1', result: 0 }),
+      'sheet learners, row 2: displayName "0" has no letters',
+    ],
+    [
+      withFormat('observers', 'A2', new Date('2027-03-01'), 'd-mmm'),
+      /sheet observers, row 2: id "2027-03-01.*" is a date.*format the column as Text/,
+    ],
     [set('observers', 'D5', 'porter'), 'sheet observers, row 5: role "porter" is not one of'],
     [
       set('learners', 'A2', 2027000001234560),
@@ -124,6 +250,11 @@ describe('a file that cannot be read is refused', () => {
       'has a password or is an old .xls; save it as .xlsx, without a password',
     ],
     [
+      'an .ods',
+      () => writeOds({ sheets: [{ name: 'learners', rows: [['id']] }] }),
+      'save it as .xlsx',
+    ],
+    [
       'an old .xls',
       () => Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'),
       'is an old .xls',
@@ -136,5 +267,27 @@ describe('a file that cannot be read is refused', () => {
   ])('%s', async (_name, content, reason) => {
     writeFileSync(path, await content());
     await expect(workbook(path)).rejects.toThrow(reason);
+  });
+});
+
+describe('the command keeps to its memory', () => {
+  async function importWithin(megabytes, edits) {
+    writeParts(edits);
+    const service = new Service({ env: { NODE_OPTIONS: `--max-old-space-size=${megabytes}` } });
+    return service.run('import', path).finally(() => service.dispose());
+  }
+
+  test('with a space in a far corner of each sheet', async () => {
+    const space = lastRow(inline('S1048576', '<t xml:space="preserve"> </t>'));
+    const edits = [1, 2, 3, 4].map((number) => [`xl/worksheets/sheet${number}.xml`, space]);
+    expect(await importWithin(200, Object.fromEntries(edits))).toMatchObject({ code: 0 });
+  });
+
+  test('with 1.2 million shared strings', async () => {
+    const strings = (xml) => xml.replace('</sst>', `${'<si><t>a</t></si>'.repeat(1.2e6)}</sst>`);
+    expect(await importWithin(512, { [STRINGS]: strings })).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('is over the limit of 300000 different texts'),
+    });
   });
 });

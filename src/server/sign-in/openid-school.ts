@@ -1,10 +1,14 @@
 import * as openid from 'openid-client';
 import type { SchoolSettings } from '../settings';
+import { causesOf } from './failure-causes';
 import type { SchoolLeg, SchoolSignIn } from './school-sign-in';
 import { challengeFor } from './secrets';
 
 const TIMEOUT_SECONDS = 10;
 const GOOGLE = 'https://accounts.google.com';
+const CLIENT_REFUSED = /invalid_client|invalid_request|unauthorized|WWW-Authenticate|HTTP 40[01]/;
+
+type Tokens = Awaited<ReturnType<typeof openid.authorizationCodeGrant>>;
 
 export class OpenIdSchool implements SchoolSignIn {
   private readonly callback: string;
@@ -35,7 +39,14 @@ export class OpenIdSchool implements SchoolSignIn {
     const provider = this.provider ?? (await this.discover());
     const address = new URL(`${this.callback}?${answer.toString()}`);
     const checks = { expectedState: state, pkceCodeVerifier: verifier, idTokenExpected: true };
-    const tokens = await openid.authorizationCodeGrant(provider, address, checks);
+    const exchange = (using: openid.Configuration): Promise<Tokens> =>
+      openid.authorizationCodeGrant(using, address, checks);
+    const tokens = await exchange(provider).catch(async (error: unknown) => {
+      // Metadata that lists no methods means Basic, though many such providers take the body.
+      const listsMethods = provider.serverMetadata().token_endpoint_auth_methods_supported;
+      if (listsMethods || !CLIENT_REFUSED.test(causesOf(error).join())) throw error;
+      return exchange(await this.fetchMetadata(openid.ClientSecretBasic()));
+    });
     const idToken = tokens.claims();
     if (!idToken) throw new Error('The school sent no ID token');
 
@@ -49,15 +60,17 @@ export class OpenIdSchool implements SchoolSignIn {
 
   /** Sign-ins that overlap share one request. */
   private discover(): Promise<openid.Configuration> {
-    const { issuer, clientId, clientSecret } = this.settings;
-    this.discovery ??= openid
-      .discovery(issuer, clientId, clientSecret, sendSecret, {
-        timeout: TIMEOUT_SECONDS,
-        // The settings admit plain HTTP only on loopback.
-        execute: issuer.protocol === 'http:' ? [openid.allowInsecureRequests] : [],
-      })
-      .finally(() => (this.discovery = null));
+    this.discovery ??= this.fetchMetadata(sendSecret).finally(() => (this.discovery = null));
     return this.discovery;
+  }
+
+  private fetchMetadata(authentication: openid.ClientAuth): Promise<openid.Configuration> {
+    const { issuer, clientId, clientSecret } = this.settings;
+    return openid.discovery(issuer, clientId, clientSecret, authentication, {
+      timeout: TIMEOUT_SECONDS,
+      // The settings admit plain HTTP only on loopback.
+      execute: issuer.protocol === 'http:' ? [openid.allowInsecureRequests] : [],
+    });
   }
 }
 
