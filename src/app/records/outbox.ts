@@ -11,9 +11,10 @@ export class Outbox {
   private readonly senders = new Map<string, Retry>();
   private stopped = false;
 
-  readonly trouble = computed(
-    () => this.dueSenders().flatMap((sender) => sender.trouble() ?? [])[0] ?? null,
-  );
+  readonly trouble = computed(() => {
+    const failing = this.dueSenders().find((sender) => sender.trouble());
+    return failing?.trouble();
+  });
 
   constructor(
     private readonly store: RecordStore,
@@ -40,8 +41,9 @@ export class Outbox {
   }
 
   private dueSenders(): Retry[] {
+    if (this.stopped) return [];
     const queued = this.store.records().filter(({ status }) => status === 'Queued');
-    return (this.stopped ? [] : queued).map(({ id }) => {
+    return queued.map(({ id }) => {
       const sender = this.senders.get(id) ?? new Retry(() => this.send(id));
       this.senders.set(id, sender);
       return sender;

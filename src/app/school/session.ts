@@ -37,7 +37,9 @@ export class Session {
     const account = stored.then((token) => (token ? this.accountOf(token) : null));
     // A damaged token costs a sign-in and nothing else.
     this.current.set(await account.catch(() => null));
-    if (!this.current()) this.refusal.set((await this.storage.list(ENDED_KEY)).length > 0);
+    if (this.current()) return;
+    const ended = await this.storage.read(ENDED_KEY, v.boolean()).catch(() => null);
+    this.refusal.set(ended === true);
   }
 
   async begin(token: string): Promise<void> {

@@ -70,8 +70,9 @@ export async function createService(parts: ServiceParts): Promise<FastifyInstanc
 function finishRequestsBeforeClosing(service: FastifyInstance): void {
   const replies = new Set<Promise<unknown>>();
   service.addHook('onRequest', (_request, { raw }, done) => {
-    const sent = new Promise((end) => raw.once('close', () => end(replies.delete(sent))));
+    const sent = new Promise((resolve) => raw.once('close', resolve));
     replies.add(sent);
+    void sent.then(() => replies.delete(sent));
     done();
   });
   service.addHook('preClose', async () => {

@@ -11,12 +11,12 @@ const SHEET_NAME = /(?<=<sheet [^>]*\bname=")[^"]*/g;
 
 export async function refuseUnlessReplaceable(file: string): Promise<void> {
   if (!statSync(file, { throwIfNoEntry: false })?.size) return;
-  const start = await text(createReadStream(file, { end: 100 }));
-  if (start.startsWith('PK') ? isExportedWorkbook(file) : CSV_START.test(start)) return;
+  if (await isExport(file).catch(() => false)) return;
   throw new UserError(`${file} is not an earlier export, so it stays. Give another name.`);
 }
 
-function isExportedWorkbook(file: string): boolean {
+async function isExport(file: string): Promise<boolean> {
+  if (CSV_START.test(await text(createReadStream(file, { end: 100 })))) return true;
   const parts = unzipSync(readFileSync(file), { filter: ({ name }) => name === SHEET_LIST });
   const sheets = parts[SHEET_LIST] && strFromU8(parts[SHEET_LIST]).match(SHEET_NAME);
   return sheets?.join() === `${PROGRESS.name},${OBSERVATIONS.name}`;

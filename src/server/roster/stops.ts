@@ -23,7 +23,7 @@ const PEOPLE = ['observers', 'learners'] as const;
 const USUAL_DEPARTURES = 10;
 const USUAL_SHARE_OF_ACTIVE = 1 / 5;
 
-export function refuseUnusableIds({ before, changes }: Import): void {
+export function refuseUnusableIds({ before, after, changes }: Import): void {
   const withSlash = changes.rotations.added.filter(
     (id) => id.includes('/') && !before.rotations.has(id),
   );
@@ -32,10 +32,10 @@ export function refuseUnusableIds({ before, changes }: Import): void {
   );
   for (const table of TABLES) {
     const added = new Set(changes[table].added);
-    for (const id of changes[table].retired) {
+    for (const { id, retired } of after[table].values()) {
       const bare = /^0+(\d+)$/.exec(id)?.[1] ?? '';
       const fault = `id "${bare}" was "${id}", so a spreadsheet has dropped its zeros`;
-      if (added.has(bare)) faults.push(`${LABELS[table]}: ${fault}; ${RETYPE_AS_TEXT}`);
+      if (retired && added.has(bare)) faults.push(`${LABELS[table]}: ${fault}; ${RETYPE_AS_TEXT}`);
     }
   }
   if (faults.length > 0) throw refusal(faults);

@@ -76,8 +76,10 @@ export class OpenIdSchool implements SchoolSignIn {
 
 /** In the body where that may be, since many providers decode the Basic header wrongly. */
 const sendSecret: openid.ClientAuth = (provider, ...request) => {
-  const inBody = provider.token_endpoint_auth_methods_supported?.includes('client_secret_post');
-  (inBody === false ? openid.ClientSecretBasic() : openid.ClientSecretPost())(provider, ...request);
+  const methods = provider.token_endpoint_auth_methods_supported;
+  const inBody = !methods || methods.includes('client_secret_post');
+  const send = inBody ? openid.ClientSecretPost() : openid.ClientSecretBasic();
+  send(provider, ...request);
 };
 
 function accountIn(claims: Readonly<Record<string, unknown>>, name: string): string {

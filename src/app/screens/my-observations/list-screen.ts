@@ -48,8 +48,8 @@ export class ListScreen {
     () =>
       this.workspace
         .observations()
-        .filter(({ rotationId }) => ['', rotationId].includes(this.rotationFilter()))
-        .filter(({ status }) => ['', status].includes(this.statusFilter()))
+        .filter(({ rotationId }) => !this.rotationFilter() || rotationId === this.rotationFilter())
+        .filter(({ status }) => !this.statusFilter() || status === this.statusFilter())
         .sort((a, b) => Number(isUnfinished(b)) - Number(isUnfinished(a))),
     () => [this.rotationFilter(), this.statusFilter()],
   );

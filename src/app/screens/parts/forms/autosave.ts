@@ -45,8 +45,10 @@ export class Autosave {
       if (!filling) void this.save();
     });
     const elsewhere = this.workspace.changedElsewhere.pipe(takeUntilDestroyed(this.destroyed));
-    // After a failed write, the form holds the only copy of its text.
-    elsewhere.subscribe((changedId) => changedId === id && !this.failure() && fill());
+    elsewhere.subscribe((changedId) => {
+      // After a failed write, the form holds the only copy of its text.
+      if (changedId === id && !this.failure()) fill();
+    });
   }
 
   /** Each write carries all the text, so one that succeeds makes up for any that failed. */

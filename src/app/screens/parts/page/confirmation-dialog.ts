@@ -25,7 +25,9 @@ export class ConfirmationDialog {
       if (!isAsked) dialog.close();
       else if (!dialog.open) dialog.showModal();
       // Escape closes it too. The event is late, and by then the next question may be asked or open.
-      dialog.onclose = isAsked ? () => dialog.open || this.confirmation.answer(false) : null;
+      dialog.onclose = () => {
+        if (isAsked && !dialog.open) this.confirmation.answer(false);
+      };
     });
   }
 }
