@@ -1,7 +1,8 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
-import { animationFrames, concat, delay, fromEvent, last, merge, of, take } from 'rxjs';
+import { merge, of } from 'rxjs';
 import { networkChanges } from '../device/network';
 import { askToKeepStorage, DEVICE_STORAGE } from '../device/preferences';
+import { screenPainted } from '../device/screen-painted';
 import { resumes } from '../device/shell';
 import { injectSchoolApi } from '../school/inject-school-api';
 import { Account, Session } from '../school/session';
@@ -43,10 +44,8 @@ export class Workspaces {
 
     // With a cache to show, the first screen is drawn before any work on the network begins.
     const isCached = workspace.rotations() && workspace.historyIsLoaded();
-    const entered = fromEvent(document, 'ionViewDidEnter', { capture: true }).pipe(take(1));
-    // A frame's callbacks run before its paint, and the task after them runs after it.
-    const firstScreen = concat(entered, animationFrames().pipe(take(1))).pipe(last(), delay(0));
-    workspace.refreshOn(merge(isCached ? firstScreen : of('now'), networkChanges(), resumes()));
+    const start = isCached ? screenPainted() : of('now');
+    workspace.refreshOn(merge(start, networkChanges(), resumes()));
     askToKeepStorage();
   }
 }
