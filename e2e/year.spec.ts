@@ -97,7 +97,7 @@ test('unfinished work is one tap from Home, also after signing in again', async 
     await phone.cancelObserverMode();
   }
   await phone.completeObservation();
-  await phone.sees('3 observations need your attention');
+  await phone.sees('3 observations need attention');
   await opens('2 drafts, 1 rejected', 'My observations');
   await expect(page.getByRole('listitem').filter({ hasText: 'Draft' })).toHaveText([
     /14:20/,

@@ -8,8 +8,8 @@ const SPELLINGS = [
   ...YEAR_LAST.flatMap((dayAndMonth) => [`${dayAndMonth} YYYY`, `${dayAndMonth} YY`]),
 ];
 
-/** Three pairs of digits that would do as a year, a month and a day. */
-export const SHORT_DATE = /^(\d\d)[ ./-](?:0\d|1[0-2])[ ./-]([0-2]\d|3[01])\b/;
+/** Three short numbers that would do as a year, a month and a day. */
+export const SHORT_DATE = /^(\d\d)[ ./-](?:0?\d|1[0-2])[ ./-]([0-2]?\d|3[01])\b/;
 
 export type DateOrder = 'day first' | 'month first' | 'unclear';
 

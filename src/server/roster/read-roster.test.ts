@@ -205,6 +205,13 @@ describe('a fault is told by file, line and cause', () => {
     );
   });
 
+  test('so could dates such as 27/2/26', () => {
+    const edit = withDates((y, m, d) => `${y.slice(2)}/${+m}/${+d}`);
+    expect(faultsIn(scratch.roster({ 'rotations.csv': edit }))[1]).toContain(
+      'endDate "27/2/26" could begin or end with its year',
+    );
+  });
+
   test('a column filled down gives the first hundred and a count', () => {
     const edit = (text) => text + ',,,med-1\n'.repeat(5000);
     const faults = faultsIn(scratch.roster({ 'learners.csv': edit }));

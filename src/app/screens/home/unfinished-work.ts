@@ -30,7 +30,7 @@ export class UnfinishedWork {
     const [record, ...others] = this.records();
     if (!record) return null;
     if (others.length > 0) {
-      const heading = `${others.length + 1} observations need your attention`;
+      const heading = `${others.length + 1} observations need attention`;
       return { heading, detail: tally(this.records()), address: '/my-observations' };
     }
     const detail = joined(record.encounterTypeName, record.observerName);
