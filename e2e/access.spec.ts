@@ -171,7 +171,7 @@ test('the fields suit their text, and stay reachable above a keyboard', async ({
   await expect.poll(async () => (await feedback.boundingBox()).height).toBeGreaterThan(2 * height);
 
   await page.setViewportSize({ width: 375, height: 330 });
-  await phone.button('Hand back to learner').scrollIntoViewIfNeeded();
+  await surname.scrollIntoViewIfNeeded();
   await expect(surname).toBeInViewport({ ratio: 0.99 });
   await expect(phone.button('Hand back to learner')).toBeInViewport({ ratio: 0.99 });
   await phone.handBack();

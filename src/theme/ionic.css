@@ -16,11 +16,6 @@ ion-content {
   overflow-wrap: anywhere;
 }
 
-/* Keeps a field that takes the focus from lying under the Hand back button. */
-app-observer-mode ion-content::part(scroll) {
-  scroll-padding-bottom: 5rem;
-}
-
 ion-title [subtitle] {
   color: var(--muted);
   font-size: 0.8em;
@@ -29,8 +24,7 @@ ion-title [subtitle] {
   overflow-wrap: anywhere;
 }
 
-app-page > ion-footer,
-.hand-back {
+app-page > ion-footer {
   display: grid;
   gap: 4px;
   padding: 12px var(--gutter-end) calc(8px + var(--ion-safe-area-bottom, 0px)) var(--gutter-start);

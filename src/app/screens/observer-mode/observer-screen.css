@@ -29,19 +29,19 @@
   text-align: start;
 }
 
-/* Stays in view, so that the first part of the form does not look like the whole. */
-.hand-back {
-  position: sticky;
-  /* On iOS, Ionic pads the page by the keyboard's height. */
-  bottom: calc(-1 * (var(--padding-bottom) + var(--keyboard-offset)));
-  z-index: 3;
-  margin: 0 calc(-1 * var(--gutter-end)) calc(-1 * var(--padding-bottom))
-    calc(-1 * var(--gutter-start));
+/* It returns late, or it would cover the tick box under the very tap that leaves the text. */
+ion-footer {
+  max-height: 100vh;
+  transition: 0s 0.3s;
 }
 
-/* A keyboard has taken the room, so the button waits below the last field. */
+/* A keyboard has taken the room, and what is left goes to the feedback. */
 @media (max-height: 540px) {
-  :host:has(.box:focus-within) .hand-back {
-    position: static;
+  :host:has(ion-textarea:focus-within) ion-footer {
+    max-height: 0;
+    padding-block: 0;
+    border: 0;
+    visibility: hidden;
+    transition: none;
   }
 }

@@ -78,19 +78,18 @@
     <p id="surname-fault" class="field-notes fault" role="alert">{{ form.surnameFault() }}</p>
 
     <p class="footnote">{{ autosave.status() }}</p>
-    <div class="hand-back">
-      <ion-button expand="block" (click)="handBack()">Hand back to learner</ion-button>
-    </div>
   }
 
-  @if (draft && picking()) {
-    <ion-footer class="ion-no-border">
+  <ion-footer class="ion-no-border">
+    @if (draft && picking()) {
       <ion-button expand="block" [disabled]="!replacement()" (click)="returnToForm(replacement())">
         Continue with this observer
       </ion-button>
       <ion-button fill="clear" (click)="returnToForm(null)">
         I am {{ words.isolated(draft.observerName) }}
       </ion-button>
-    </ion-footer>
-  }
+    } @else {
+      <ion-button expand="block" (click)="handBack()">Hand back to learner</ion-button>
+    }
+  </ion-footer>
 </app-page>
