@@ -1,3 +1,4 @@
+// Leaves out submission.ts, which only the service needs.
 export * from './days';
 export * from './name-search';
 export * from './names';
@@ -6,5 +7,4 @@ export * from './progress';
 export * from './refusals';
 export * from './roster';
 export * from './status';
-export * from './submission';
 export * from './text-limits';

@@ -13,6 +13,7 @@ const TITLES =
 const GENERATIONS = /^(jr|jnr|junior|sr|snr|senior|ii|iii|iv)$/;
 /** "A", "a.n.", "J-P" or "JP". In lower case, "jp" could be somebody's name. */
 const INITIALS = /^((\p{LC}([.\p{Pd}]+|$))+|\p{Lu}{2,3}\.?)$/u;
+/** Narrower, since a roster in capitals has names such as LI. */
 const INITIAL = /^(\p{LC}(\.|$))+$/u;
 /** Keeps a pasted paragraph from being searched for a surname. */
 const MOST_WORDS = 20;

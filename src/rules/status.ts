@@ -47,7 +47,7 @@ export function isLocked(record: DeviceRecord): boolean {
   return record.status === 'Draft' && record.open === true;
 }
 
-function needsAnotherObserver(record: DeviceRecord): boolean {
+export function needsAnotherObserver(record: DeviceRecord): boolean {
   return record.surnameMismatches >= SURNAME_TRIES;
 }
 

@@ -37,10 +37,14 @@ export class Copies {
     return this.storage.read(SPARE + id, Copy).catch(() => null);
   }
 
-  /** Keeps a copy for as long as the app runs, even if the stored one gives way. */
-  async hold(id: string): Promise<void> {
-    const copy = await this.get(id);
-    if (copy) this.inMemory.update((copies) => new Map(copies).set(id, copy));
+  /** Keeps copies for as long as the app runs, even if the stored ones give way. */
+  async hold(ids: readonly string[]): Promise<void> {
+    const held = new Map<string, Copy>();
+    for (const id of ids) {
+      const copy = await this.get(id);
+      if (copy) held.set(id, copy);
+    }
+    if (held.size > 0) this.inMemory.update((copies) => new Map([...copies, ...held]));
   }
 
   unstore(id: string): Promise<void> {

@@ -69,7 +69,7 @@ export class SubmittedRecords {
 
   private async recall(missing: readonly Summary[]): Promise<void> {
     // All are read first, since on a full device the first write drops the other copies.
-    for (const { id } of missing) await this.copies.hold(id);
+    await this.copies.hold(missing.map(({ id }) => id));
     for (const summary of missing) {
       const copy = await this.copies.get(summary.id);
       await this.store.putAccepted(summary.id, (stored) => recall(summary, stored, copy));

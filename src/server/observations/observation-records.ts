@@ -1,6 +1,7 @@
 import type { Statement } from 'better-sqlite3';
 import * as v from 'valibot';
-import { accept, Observation, REFUSALS, Submission } from '../../rules';
+import { accept, Observation, REFUSALS } from '../../rules';
+import { Submission } from '../../rules/submission';
 import type { Clock } from '../clock';
 import { Database, signingKeyOf } from '../database/database';
 import { putBack } from '../database/put-back';

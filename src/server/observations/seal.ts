@@ -14,7 +14,8 @@ export function sealOf(record: Observation, key: string): string {
 }
 
 export function isSealed(record: Observation, key: string): boolean {
-  const given = Buffer.from(record.seal ?? '');
+  if (!record.seal) return false;
+  const given = Buffer.from(record.seal);
   const expected = Buffer.from(sealOf(record, key));
   return given.length === expected.length && timingSafeEqual(given, expected);
 }

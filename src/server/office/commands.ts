@@ -11,7 +11,6 @@ import { importRoster } from '../roster/import-roster';
 import { readRoster } from '../roster/read-roster';
 import { rosterWarnings } from '../roster/warnings';
 import { UserError } from '../user-error';
-import { refuseUnlessReplaceable } from './earlier-export';
 import { exportCsv } from './export-csv';
 import { eraseOldCopies, hasOldCopies, observationWithId, redact } from './redact';
 import { writeWhole } from './whole-file';
@@ -36,6 +35,7 @@ export async function exportCommand(path: string, file?: string): Promise<void> 
   if (format !== '.xlsx' && format !== '.csv') {
     throw new UserError(`The file's name must end in .xlsx or .csv, unlike ${file}.`);
   }
+  const { refuseUnlessReplaceable } = await import('./earlier-export');
   await refuseUnlessReplaceable(file);
   const write = format === '.csv' ? exportCsv : (await import('./export-workbook')).exportWorkbook;
   // With r+, an opening that Ctrl+C overtakes cannot create the draft again.

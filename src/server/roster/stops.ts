@@ -57,6 +57,7 @@ export function stopIfDoubtful(proposed: Import): void {
 }
 
 function massRetirement({ before, after, changes }: Import, table: TableName): string[] {
+  if (changes[table].retired.length <= USUAL_DEPARTURES) return [];
   // A new block may start in the same import that ends the last.
   const isActive = (id: string): boolean =>
     Boolean(before.rotations.get(id)?.['active'] || after.rotations.get(id)?.['active']);
@@ -64,8 +65,7 @@ function massRetirement({ before, after, changes }: Import, table: TableName): s
     (row) => !row['retired'] && (JSON.parse(String(row['rotationIds'])) as string[]).some(isActive),
   );
   const leaving = active.filter(({ id }) => after[table].get(id)?.['retired']).length;
-  const isMany = changes[table].retired.length > USUAL_DEPARTURES;
-  if (!isMany || leaving <= active.length * USUAL_SHARE_OF_ACTIVE) return [];
+  if (leaving <= active.length * USUAL_SHARE_OF_ACTIVE) return [];
   return [`This would retire ${leaving} of the ${active.length} ${table} on active rotations.`];
 }
 

@@ -51,7 +51,10 @@ export class ObserverScreen implements OnInit, OnDestroy {
   protected readonly words = words;
 
   private readonly askedForPicker = signal(false);
-  protected readonly outOfTries = computed(() => this.form.mismatches() >= rules.SURNAME_TRIES);
+  protected readonly outOfTries = computed(() => {
+    const record = this.record();
+    return record !== undefined && rules.needsAnotherObserver(record);
+  });
   protected readonly picking = computed(() => this.askedForPicker() || this.outOfTries());
   protected readonly replacement = signal<rules.Observer | null>(null);
   protected readonly otherObservers = computed(() => {
