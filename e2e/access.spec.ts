@@ -117,7 +117,11 @@ test('the main job works by keyboard alone, and focus follows the page', async (
   const press = async (name, heading) => {
     await tabTo(page.getByRole('button', { name }));
     await page.keyboard.press('Enter');
-    if (heading) await expect(page.getByRole('heading', { name: heading })).toBeFocused();
+    if (!heading) return;
+    await expect(page.getByRole('heading', { name: heading })).toBeFocused();
+    // Keys sent faster than a person could would take further steps while this page slides in.
+    await expect(page.locator('h1').filter({ visible: true })).toHaveCount(1);
+    await expect(page.locator('.ion-page-invisible')).toHaveCount(0);
   };
   const type = async (name, text) => {
     await tabTo(phone.field(name));
