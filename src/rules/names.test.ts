@@ -67,16 +67,6 @@ describe('the surname confirmation', () => {
     ['Tran Do', 'Tran', false],
     ['Müller', 'Möller', false],
     ['Moe', 'Mo', false],
-    ['Okafor', 'A.Okafor', true],
-    ['Okafor', 'Dr A.N. Okafor', true],
-    ['Okafor', 'a.n.okafor', true],
-    ['Dubois', 'J-P Dubois', true],
-    ['Dubois', 'J.-P. Dubois', true],
-    ['Dubois', 'JP Dubois', true],
-    ['Dubois', 'Dubois, JP', true],
-    ['Okafor', 'A.O.', false],
-    ['Okafor', 'A. Okafo', false],
-    ['Chen', 'Li Chen', false],
   ])('%s typed as %s matches: %s', (surname, typed, matches) => {
     expect(surnameMatches({ surname, fullName: `Given ${surname}` }, typed)).toBe(matches);
   });
@@ -95,6 +85,43 @@ describe('the surname confirmation', () => {
   ])('%s (%s), case %#', (fullName, surname, typed, matches) => {
     expect(surnameMatches({ surname, fullName }, typed)).toBe(matches);
   });
+});
+
+describe.each([
+  {
+    fullName: 'Amara Okafor',
+    surname: 'Okafor',
+    own: ['A.Okafor', 'Dr A.N. Okafor', 'a.n.okafor', 'A. N. Okafor', 'AN Okafor', 'A OKAFOR'],
+    others: ['B. Okafor', 'B.A. Okafor', 'Okafor, B', 'O. Okafor', 'BEN OKAFOR', 'ANN OKAFOR'],
+  },
+  {
+    fullName: 'Dr Amara N. Okafor',
+    surname: 'Okafor',
+    own: ['N. Okafor', 'AMARA OKAFOR', 'Amara N. Okafor', 'DR AN OKAFOR'],
+    others: ['D. Okafor', 'B. Amara Okafor', 'A.O.', 'A. Okafo'],
+  },
+  {
+    fullName: 'Jean-Paul Dubois',
+    surname: 'Dubois',
+    own: ['J-P Dubois', 'J.-P. Dubois', 'JP Dubois', 'Dubois, JP', 'JP DUBOIS'],
+    others: ['M-P Dubois', 'JO DUBOIS'],
+  },
+  {
+    fullName: 'Wei Chen (cardiology)',
+    surname: 'Chen',
+    own: ['W Chen', 'WEI CHEN'],
+    others: ['LI CHEN', 'Li Chen', 'LI Chen', 'C. Chen'],
+  },
+  {
+    fullName: "Aoife O'Neil",
+    surname: "O'Neil",
+    own: ["A.O'Neil", 'A.O’Neil'],
+    others: ["B.O'Neil"],
+  },
+  { fullName: 'Émile Zola', surname: 'Zola', own: ['E. Zola', 'É.Zola'], others: ['A. Zola'] },
+])('initials beside the surname of $fullName', ({ own, others, ...observer }) => {
+  test.each(own)('%s signs', (typed) => expect(surnameMatches(observer, typed)).toBe(true));
+  test.each(others)('%s does not', (typed) => expect(surnameMatches(observer, typed)).toBe(false));
 });
 
 describe('the observer search', () => {

@@ -1,5 +1,7 @@
 import type { Observer } from './roster';
 
+type Names = Pick<Observer, 'surname' | 'fullName'>;
+
 /** Letters that Unicode does not split into a base and an accent, after what is typed for them. */
 const PLAIN_SPELLINGS = spellingTable(`
   ae:æ oe:œ ss:ß th:þ b:ɓ d:đðɖɗ e:əǝɛ f:ƒ g:ǥ h:ħ i:ıɨ k:ƙ l:ł n:ŋɲ o:øɔ t:ŧ u:ʉ y:ƴ σ:ς
@@ -11,10 +13,10 @@ const SPELLED_OUT = spellingTable('ae:ä oe:öø ue:ü aa:å dj:đ a:ə');
 const TITLES =
   /^(dra?|dre|doctor|doc|prof|professor|assoc|aprof|mr|mrs|ms|miss|mx|sir|dame|sister|nurse|med|md|do|phd|mph|mbbs|mbchb|rn|np|pa|f(rc|ac)[a-z]{1,3}|mrc[a-z]{1,3})$/;
 const GENERATIONS = /^(jr|jnr|junior|sr|snr|senior|ii|iii|iv)$/;
-/** "A", "a.n.", "J-P" or "JP". In lower case, "jp" could be somebody's name. */
-const INITIALS = /^((\p{LC}([.\p{Pd}]+|$))+|\p{Lu}{2,3}\.?)$/u;
-/** Narrower, since a roster in capitals has names such as LI. */
-const INITIAL = /^(\p{LC}(\.|$))+$/u;
+/** "A", "a.n." or "J-P". */
+const DOTTED_INITIALS = /^(\p{LC}([.\p{Pd}]+|$))+$/u;
+/** "JP". In lower case, it could be somebody's name. */
+const BARE_INITIALS = /^\p{Lu}{2,3}\.?$/u;
 /** Keeps a pasted paragraph from being searched for a surname. */
 const MOST_WORDS = 20;
 
@@ -48,9 +50,9 @@ export function spellingsOf(name: string): string[] {
   return spelledOut === lowerCase ? [foldName(name)] : [foldName(name), foldName(spelledOut)];
 }
 
-/** A full stop parts "Dr.Okafor" and "A.Okafor", but not "M.D." */
+/** A full stop parts "Dr.Okafor" and "A.O'Neil", but not "M.D." */
 export function wordsOf(name: string): string[] {
-  return name.split(/[\s,]+|\.(?=\p{L}{2})/u).filter((word) => foldName(word));
+  return name.split(/[\s,]+|\.(?=\p{L}[^\s,.])/u).filter((word) => foldName(word));
 }
 
 export function isTitle(word: string): boolean {
@@ -58,38 +60,59 @@ export function isTitle(word: string): boolean {
   return TITLES.test(bare) || GENERATIONS.test(bare);
 }
 
-/** The whole surname must be there. Titles, initials and other own names may stand around it. */
-export function surnameMatches(
-  { surname, fullName }: Pick<Observer, 'surname' | 'fullName'>,
-  typed: string,
-): boolean {
+/** The whole surname must be there. Titles, own initials and own names may stand around it. */
+export function surnameMatches({ surname, fullName }: Names, typed: string): boolean {
   const words = wordsOf(typed);
   if (words.length > MOST_WORDS) return false;
 
-  const surnames = [surname, withoutGeneration(surname), fullName];
-  const isExtra = (word: string): boolean =>
-    isTitle(word) || INITIALS.test(word) || isAmong(word, wordsOf(fullName));
+  const isOwn = (word: string): boolean => isAmong(word, wordsOf(fullName));
+  // Brackets hold what tells namesakes apart, such as a ward.
+  const ownInitials = partsOf(fullName.replace(/\(.*\)/, ''))
+    .filter((name) => !isAmong(name, partsOf(surname)))
+    .map(initialOf);
+  const startsLikeOwn = (word: string): boolean => ownInitials.includes(initialOf(word));
+  // Among other capitals, ANN may be a name, so each of its letters must fit.
+  const isInitials = (word: string): boolean =>
+    DOTTED_INITIALS.test(word) ||
+    (BARE_INITIALS.test(word) &&
+      (/\p{Ll}/u.test(typed) || [...foldName(word)].every(startsLikeOwn)));
 
-  // Tries each run of words as the surname, since it may have several.
-  for (let start = 0; start < words.length; start++) {
-    for (let end = start + 1; end <= words.length; end++) {
-      const candidate = words.slice(start, end).join('');
-      const others = [...words.slice(0, start), ...words.slice(end)];
-      if (isAmong(candidate, surnames) && others.every(isExtra)) return true;
-    }
-  }
-  return false;
+  return wordsBeside([surname, withoutGeneration(surname), fullName], words).some((others) => {
+    const names = others.filter((word) => !isTitle(word));
+    return names.every(
+      (word, index) => isOwn(word) || (isInitials(word) && (index > 0 || startsLikeOwn(word))),
+    );
+  });
 }
 
 /** A corrected or married name keeps a word of the old one, other than a title or an initial. */
 export function couldBeOnePerson(name: string, otherName: string): boolean {
-  const partsOf = (whole: string): string[] => [
+  const tellingParts = (whole: string): string[] => [
     whole,
-    ...wordsOf(whole.replace(/\p{Pd}/gu, ' ')).filter(
-      (word) => !isTitle(word) && !INITIAL.test(word),
-    ),
+    ...partsOf(whole).filter((word) => !DOTTED_INITIALS.test(word)),
   ];
-  return partsOf(name).some((part) => isAmong(part, partsOf(otherName)));
+  return tellingParts(name).some((part) => isAmong(part, tellingParts(otherName)));
+}
+
+/** For each run of words that spells one of the names, the words that are left. */
+function wordsBeside(names: string[], words: string[]): string[][] {
+  const found = [];
+  for (let start = 0; start < words.length; start++) {
+    for (let end = start + 1; end <= words.length; end++) {
+      const run = words.slice(start, end).join('');
+      if (isAmong(run, names)) found.push([...words.slice(0, start), ...words.slice(end)]);
+    }
+  }
+  return found;
+}
+
+/** Without titles, and with each half of a double name on its own. */
+function partsOf(name: string): string[] {
+  return wordsOf(name.replace(/\p{Pd}/gu, ' ')).filter((word) => !isTitle(word));
+}
+
+function initialOf(word: string): string {
+  return foldName(word).charAt(0);
 }
 
 function isAmong(name: string, names: string[]): boolean {
