@@ -1,4 +1,4 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, devices } from '@playwright/test';
 import { launchOptions } from './scripts/find-browser.js';
 
 export default defineConfig({
@@ -13,6 +13,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: launchOptions(),
+    // Ionic handles fields and the keyboard only under a phone's user agent.
+    userAgent: devices['Pixel 7'].userAgent,
     viewport: { width: 375, height: 667 },
     isMobile: true,
     hasTouch: true,

@@ -20,7 +20,11 @@ import { StackedLocation } from './screens/parts/navigation/stacked-location';
 
 export const appConfig: ApplicationConfig = {
   providers: [
-    provideIonicAngular({ focusManagerPriority: ['heading'] }),
+    provideIonicAngular({
+      focusManagerPriority: ['heading'],
+      // It makes room for a keyboard that covers the page. Android's shrinks the page instead.
+      scrollAssist: !navigator.userAgent.includes('Android'),
+    }),
     // 'computed' puts the browser's history back as it was when a guard refuses Back.
     provideRouter(
       routes,

@@ -87,6 +87,15 @@ ion-button::part(native):focus-visible,
   outline: 2px solid var(--bad);
 }
 
+/* Ionic grows the box a frame after the browser has scrolled to the caret, which then slips out. */
+.box textarea {
+  field-sizing: content;
+}
+
+.box textarea:required {
+  min-height: 3lh;
+}
+
 ion-searchbar.search {
   --background: var(--surface);
   --border-radius: 12px;

@@ -28,20 +28,3 @@
   font-size: 0.9375rem;
   text-align: start;
 }
-
-/* It returns late, or it would cover the tick box under the very tap that leaves the text. */
-ion-footer {
-  max-height: 100vh;
-  transition: 0s 0.3s;
-}
-
-/* A keyboard has taken the room, and what is left goes to the feedback. */
-@media (max-height: 540px) {
-  :host:has(ion-textarea:focus-within) ion-footer {
-    max-height: 0;
-    padding-block: 0;
-    border: 0;
-    visibility: hidden;
-    transition: none;
-  }
-}

@@ -11,7 +11,7 @@
   [autoGrow]="true"
   [spellcheck]="true"
   [required]="required()"
-  [rows]="required() ? 3 : 1"
+  [rows]="1"
   [formControl]="control()"
   [appFieldFault]="fault()"
 />

@@ -1,4 +1,4 @@
-import { Component, computed, input, model, signal } from '@angular/core';
+import { Component, computed, ElementRef, inject, input, model, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonSearchbar } from '@ionic/angular/ion-searchbar';
 import { nameSearch, Observer } from '../../../../rules';
@@ -13,8 +13,11 @@ const RECENT_COUNT = 5;
   selector: 'app-observer-picker',
   imports: [IonButton, IonSearchbar, RowText],
   templateUrl: './observer-picker.html',
+  // Tall enough to scroll to the top, however few match.
+  host: { style: 'display: block; min-height: 100%' },
 })
 export class ObserverPicker {
+  private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly observations = injectWorkspace().observations;
 
   readonly observers = input.required<readonly Observer[]>();
@@ -39,6 +42,8 @@ export class ObserverPicker {
   /** Drops a choice that the search hides, so that nobody hands over to a name they cannot see. */
   protected narrow(query: string): void {
     this.query.set(query);
+    // Leaves the room above the keyboard to the matches.
+    this.element.scrollIntoView();
     if (!this.matches.shown().some(({ id }) => id === this.chosen()?.id)) this.chosen.set(null);
   }
 }

@@ -56,3 +56,23 @@ ion-icon {
   overflow: auto;
   border-radius: 0;
 }
+
+/* The line being typed stops short of the edge, so that its box and hint show too. */
+ion-content::part(scroll) {
+  scroll-padding-block: 8px 40px;
+}
+
+/* A keyboard leaves too little for a footer, which then scrolls in after the content. */
+@media (max-height: 260px) {
+  :host {
+    overflow-y: auto;
+  }
+
+  ion-content {
+    min-height: calc(100% - 56px);
+  }
+
+  ion-content::part(scroll) {
+    overscroll-behavior: auto;
+  }
+}

@@ -1,0 +1,137 @@
+import { devices } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { PLAN, TO_IMPROVE, WENT_WELL } from './support/samples';
+
+/** Android's keyboard takes its room from the page. */
+const SCREENS = [
+  { width: 360, height: 700, withKeyboard: 400 },
+  { width: 360, height: 640, withKeyboard: 350 },
+  { width: 780, height: 340, withKeyboard: 160 },
+];
+const IPHONE_KEYBOARD_PX = 290;
+const LINES = 12;
+
+/** Nothing covers or cuts the line at the end of a field's text. */
+function showsLastLine(field) {
+  return field.evaluate((element) => {
+    const { left, top, bottom } = element.getBoundingClientRect();
+    const { paddingBottom, fontSize } = getComputedStyle(element);
+    const height = parseFloat(fontSize);
+    const isOneLine = element instanceof HTMLInputElement;
+    const foot = isOneLine ? (top + bottom + height) / 2 : bottom - parseFloat(paddingBottom);
+    return [foot - height, foot - 2].every(
+      (y) => document.elementFromPoint(left + 50, y) === element,
+    );
+  });
+}
+
+async function swipeUp(page) {
+  const { width, height } = page.viewportSize();
+  const devTools = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x: width / 2, y: height - 10 });
+  for (let y = height - 30; y > 0; y -= 20) await touch('touchMove', { x: width / 2, y });
+  await touch('touchEnd');
+}
+
+for (const { width, height, withKeyboard } of SCREENS) {
+  test.describe(`on Android at ${width} x ${height}`, () => {
+    test.use({ viewport: { width, height } });
+
+    test('the line being typed shows, and the main button can be reached', async ({
+      phone,
+      page,
+    }) => {
+      const isPortrait = height > width;
+      const openKeyboard = async (field) => {
+        await page.setViewportSize({ width, height });
+        await phone.press(field);
+        await page.setViewportSize({ width, height: withKeyboard });
+      };
+      const type = async (field, text) => {
+        await openKeyboard(field);
+        await page.keyboard.type(text);
+        await expect.poll(() => showsLastLine(field)).toBe(true);
+      };
+      const typeLines = async (name) => {
+        await type(phone.field(name), 'a\nb\nc\nd');
+        for (let line = 5; line <= LINES; line++) {
+          await page.keyboard.type('\nef');
+          await expect.poll(() => showsLastLine(phone.field(name))).toBe(true);
+        }
+        // Dictation adds several lines at once.
+        await page.keyboard.insertText(` ${WENT_WELL}`.repeat(5));
+        await expect.poll(() => showsLastLine(phone.field(name))).toBe(true);
+      };
+      const search = async () => {
+        await type(page.getByRole('searchbox'), 'oka');
+        const match = page.locator('label.row', { hasText: 'Amara Okafor' });
+        if (isPortrait) await expect(match).toBeInViewport({ ratio: 0.99 });
+        await phone.pickObserver('Amara Okafor');
+      };
+      const reach = async (name) => {
+        await expect(async () => {
+          if (!isPortrait) await swipeUp(page);
+          await expect(phone.button(name)).toBeInViewport({ ratio: 0.99, timeout: 100 });
+        }).toPass({ intervals: [0], timeout: 10_000 });
+        await phone.tap(name);
+      };
+
+      await phone.signIn();
+      await phone.choose();
+      await search();
+      await reach('Hand device to observer');
+      await phone.isOn('Observer Mode');
+      await typeLines('What went well');
+      await typeLines('What to improve');
+      // The keyboard is put away, and the field keeps the focus.
+      await page.setViewportSize({ width, height });
+      await expect(phone.button('Hand back to learner')).toBeInViewport({ ratio: 0.99 });
+      await phone.tap('Comments by domain (optional)');
+      await typeLines('Other');
+      await phone.tap('Not Amara Okafor?');
+      await search();
+      await reach('Continue with this observer');
+      await phone.tickTheBox();
+      await type(phone.field('Your surname'), 'Okafor');
+      await reach('Hand back to learner');
+      await phone.isOn('Learning plan');
+      await typeLines('Action plan');
+      await phone.tap('Submit');
+      await phone.sees('Observation submitted');
+    });
+  });
+}
+
+for (const model of ['Pixel 7', 'iPhone 13']) {
+  test.describe(`under the user agent of the ${model}`, () => {
+    test.use({ userAgent: devices[model].userAgent });
+
+    test('the main job is done by touch and typing', async ({ phone, page, service }) => {
+      const type = async (name, text) => {
+        await phone.field(name).tap();
+        await page.keyboard.type(text);
+        await phone.keyboardSettles();
+        if (model !== 'iPhone 13') return;
+        // Its keyboard covers the page, so the field has to move clear.
+        const { y, height } = await phone.field(name).boundingBox();
+        expect(y + height).toBeLessThan(page.viewportSize().height - IPHONE_KEYBOARD_PX);
+      };
+      await phone.signIn();
+      await phone.handOver();
+      await type('What went well', WENT_WELL);
+      await type('What to improve', TO_IMPROVE);
+      await phone.tickTheBox();
+      await type('Your surname', 'Okafor');
+      await phone.handBack();
+      await type('Action plan', PLAN);
+      await phone.tap('Submit');
+      await phone.done();
+      await phone.seesCount('1 / 5');
+      expect(await service.exported()).toMatchObject([
+        { wentWell: WENT_WELL, toImprove: TO_IMPROVE, actionPlan: PLAN },
+      ]);
+    });
+  });
+}
