@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { emptyRead, SimulatedDevice } from '../../../e2e/support/simulated-device';
+import { emptyRead, ENCOUNTER, SimulatedDevice } from '../../../e2e/support/simulated-device';
+import { startDraft } from '../../rules';
 
 beforeEach(() => vi.useFakeTimers({ now: 0 }));
 afterEach(() => vi.useRealTimers());
@@ -45,4 +46,20 @@ test.each([
   [{ status: 401, body: { error: 'Sign in again' } }, 'expired'],
 ])('%j is reported as %s', async (reply, trouble) => {
   expect((await launch(() => reply)).trouble()).toBe(trouble);
+});
+
+test("a closed rotation's lists are kept for a Draft, even one begun during the refresh", async () => {
+  const dates = { startDate: '2027-01-04', endDate: '2027-02-26' };
+  const closed = { ...ENCOUNTER.rotation, ...dates, isCore: true, active: false };
+  const amara = { ...ENCOUNTER.observer, role: 'faculty', rotationIds: ['med-1'] };
+  const bodies = { '/me/rotations': [closed], '/rotations/med-1/observers': [amara] };
+  let meanwhile;
+  const app = await launch(async ({ url }) => {
+    await meanwhile?.();
+    return url in bodies ? { status: 200, body: bodies[url] } : emptyRead({ url });
+  });
+  expect(app.rotations()).toMatchObject([{ observers: [] }]);
+  meanwhile = () => app.add(startDraft('draft', 's1001', ENCOUNTER, new Date()));
+  await app.refresh();
+  expect(app.rotations()).toMatchObject([{ observers: [amara] }]);
 });

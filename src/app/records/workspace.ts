@@ -119,19 +119,29 @@ export class Workspace {
   private async reloadAll(signal: AbortSignal): Promise<void> {
     const parts = [
       this.api.user(signal).then((user) => this.profile.replace(user)),
-      this.api.rotations(signal).then((offers) => this.keepOffers(offers)),
+      this.reloadOffers(signal),
       this.submitted.reconcile(signal).finally(() => this.outbox.sendUntried()),
     ];
     await Promise.allSettled(parts);
     await Promise.all(parts);
   }
 
-  private async keepOffers(offers: RotationOffer[]): Promise<void> {
+  private async reloadOffers(signal: AbortSignal): Promise<void> {
+    const withDrafts = this.drafts().map(({ rotationId }) => rotationId);
+    const offers = await this.api.rotations(withDrafts, signal);
+    // A Draft that was begun meanwhile may be on a rotation that has just closed.
+    if (this.drafts().some(({ rotationId }) => !withDrafts.includes(rotationId))) {
+      return this.reloadOffers(signal);
+    }
     await this.offers.replace(offers);
     const observers = offers.flatMap((offer) => offer.observers);
-    for (const { id, status, observerId } of this.store.records()) {
-      const observer = status === 'Draft' && observers.find((one) => one.id === observerId);
+    for (const { id, observerId } of this.drafts()) {
+      const observer = observers.find((one) => one.id === observerId);
       if (observer) await this.store.change(id, rules.respellObserver(observer));
     }
+  }
+
+  private drafts(): DeviceRecord[] {
+    return this.store.records().filter(({ status }) => status === 'Draft');
   }
 }

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { EncounterType, Observation, Observer, Rotation, User } from '../../rules';
 import { Call, failedWith, Reply, request } from './requests';
 
-/** A rotation with the choices that it offers. An inactive one offers none. */
+/** A rotation with the choices that it offers. An inactive one has them only for a Draft. */
 export const RotationOffer = v.object({
   ...Rotation.entries,
   encounterTypes: v.array(EncounterType),
@@ -24,14 +24,15 @@ export class SchoolApi {
     return (await this.call({ url: '/me', shape: User, signal })).value;
   }
 
-  async rotations(signal: AbortSignal): Promise<RotationOffer[]> {
+  async rotations(withDrafts: string[], signal: AbortSignal): Promise<RotationOffer[]> {
     const list = async <T>(url: string, item: v.GenericSchema<unknown, T>): Promise<T[]> =>
       (await this.call({ url, shape: v.array(item), signal })).value;
     const withChoices = async (rotation: Rotation): Promise<RotationOffer> => {
       const path = `/rotations/${encodeURIComponent(rotation.id)}`;
+      const isInUse = rotation.active || withDrafts.includes(rotation.id);
       const [encounterTypes, observers] = await Promise.all([
-        rotation.active ? list(`${path}/encounter-types`, EncounterType) : [],
-        rotation.active ? list(`${path}/observers`, Observer) : [],
+        isInUse ? list(`${path}/encounter-types`, EncounterType) : [],
+        isInUse ? list(`${path}/observers`, Observer) : [],
       ]);
       return { ...rotation, encounterTypes, observers };
     };

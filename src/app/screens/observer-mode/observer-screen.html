@@ -10,7 +10,7 @@
       }
       The feedback is kept, for its author to sign.
     </p>
-    <app-observer-picker [observers]="otherObservers()" [(chosen)]="replacement" />
+    <app-observer-picker [observers]="rotation()?.observers ?? []" [(chosen)]="replacement" />
   } @else if (draft) {
     @let controls = form.fields.controls;
     @let attempted = form.attempted();

@@ -57,11 +57,9 @@ export class ObserverScreen implements OnInit, OnDestroy {
   });
   protected readonly picking = computed(() => this.askedForPicker() || this.outOfTries());
   protected readonly replacement = signal<rules.Observer | null>(null);
-  protected readonly otherObservers = computed(() => {
-    const { rotationId, observerId } = this.record() ?? {};
-    const rotation = this.workspace.rotations()?.find(({ id }) => id === rotationId);
-    return rotation?.observers.filter(({ id }) => id !== observerId) ?? [];
-  });
+  protected readonly rotation = computed(() =>
+    this.workspace.rotations()?.find(({ id }) => id === this.record()?.rotationId),
+  );
 
   ngOnInit(): void {
     setPageIsDark(true);

@@ -25,8 +25,8 @@ export class RosterNotice {
     const record = this.record();
     const rotation = this.rotations()?.find(({ id }) => id === record.rotationId);
     if (!rotation) return this.rotations() && record.rotationName;
-    // The device has no lists for a closed rotation.
-    if (!rotation.active) return null;
+    // A closed rotation's lists may not have been fetched yet.
+    if (!rotation.active && rotation.observers.length === 0) return null;
     if (!rotation.observers.some(({ id }) => id === record.observerId)) return record.observerName;
     const isOffered = rotation.encounterTypes.some(({ id }) => id === record.encounterTypeId);
     return isOffered ? null : record.encounterTypeName;
