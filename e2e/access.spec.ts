@@ -60,26 +60,28 @@ async function settled(phone) {
 }
 
 for (const [mode, userAgent] of Object.entries(MODES)) {
-  for (const colorScheme of ['light', 'dark']) {
-    test.describe(`${mode}, ${colorScheme}`, () => {
-      test.use({ userAgent, colorScheme });
+  test.describe(mode, () => {
+    test.use({ userAgent });
 
-      test('each screen meets WCAG 2.2 AA, with 44 px targets', async ({
-        phone,
-        service,
-        wifi,
-      }) => {
-        test.slow();
-        await tour({ phone, service, wifi }, async (state) => {
+    test('each screen meets WCAG 2.2 AA in both themes, with 44 px targets', async ({
+      phone,
+      page,
+      service,
+      wifi,
+    }) => {
+      test.slow();
+      await tour({ phone, service, wifi }, async (state) => {
+        for (const colorScheme of ['dark', 'light']) {
+          await page.emulateMedia({ colorScheme });
           await settled(phone);
           expect
-            .soft(await axeFaults(phone.page), state)
+            .soft(await axeFaults(page), `${state}, ${colorScheme}`)
             .toEqual(state === 'plan-date' ? IONIC_FAULTS : []);
-          expect.soft(await smallTargets(phone.page), state).toEqual([]);
-        });
+        }
+        expect.soft(await smallTargets(page), state).toEqual([]);
       });
     });
-  }
+  });
 
   test.describe(`${mode}, 320 px wide`, () => {
     test.use({ userAgent, viewport: { width: 320, height: 568 } });
@@ -96,6 +98,9 @@ for (const [mode, userAgent] of Object.entries(MODES)) {
         await settled(phone);
         for (const selector of ['h1', 'p, h2, h3, strong, .row, .tag', 'ion-button, main button']) {
           expect.soft(await spilledText(page, selector), state).toEqual([]);
+        }
+        for (const part of await page.locator('dialog[open] > :is(h2, button)').all()) {
+          await expect.soft(part, state).toBeInViewport({ ratio: 0.99 });
         }
       });
     });

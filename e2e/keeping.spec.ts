@@ -2,7 +2,7 @@ import { launchOptions } from '../scripts/find-browser.js';
 import { expect, test } from './support/fixtures';
 import { Phone } from './support/phone';
 import { observation, PLAN, WENT_WELL } from './support/samples';
-import { answer, API } from './support/ward-wifi';
+import { answer, API, drop } from './support/ward-wifi';
 
 const HALF_A_SENTENCE = 'You listened well and then';
 
@@ -153,7 +153,10 @@ test('on a full device, submitted text gives way to new feedback', async ({
   await phone.cancelObserverMode();
   await phone.seesCount('1 / 5');
   await phone.openRecord('Submitted');
-  await phone.sees('Connect to read it');
+  await phone.sees(/not on this device.\s+The school's service is not working/);
+  wifi.on(API, drop);
+  await phone.page.reload();
+  await phone.sees(/not on this device.\s+You are offline/);
 });
 
 test('a record whose text has given way loads when it is opened', async ({

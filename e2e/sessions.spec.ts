@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { WENT_WELL } from './support/samples';
-import { answer, API, checkpoint, SUBMIT } from './support/ward-wifi';
+import { answer, API, checkpoint, hang, SUBMIT } from './support/ward-wifi';
 
 const unauthorized = answer(401, { error: 'Sign in again' });
 
@@ -13,6 +13,11 @@ test('after a 401, the same learner signs in and the queue is sent', async ({ ph
   await phone.killAndRelaunch();
   await phone.sees('Your work is kept on this device');
   wifi.mend();
+  wifi.once(/^POST \/auth\/token/, answer(400, { error: 'No' }));
+  await phone.tap('Sign in with school account');
+  await phone.tap('Maya Lindqvist');
+  await phone.sees('Sign-in failed, try again');
+  await phone.sees('Your work is kept on this device');
   await phone.signIn();
   await phone.seesCount('1 / 5');
   await phone.tap('Sign out');
@@ -122,6 +127,54 @@ test('signing out sends first, and a late reply leaves nothing behind', async ({
   late.release();
   await phone.page.waitForTimeout(500);
   expect(await phone.stored()).toEqual({});
+});
+
+test('the warning opens at once while the network hangs, and promises nothing', async ({
+  phone,
+  page,
+  wifi,
+}) => {
+  await phone.signIn('Tomás Herrera');
+  await phone.getObserved();
+  await phone.tap('Back');
+  await phone.isOn('Your progress');
+  wifi.on(API, hang);
+  // With the clock stopped, a warning that waits for any timer never opens.
+  const warning = async () => {
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+    await phone.tap('Sign out');
+    await page.clock.runFor(100);
+    await expect(phone.button('Stay signed in')).toBeFocused();
+    await page.clock.resume();
+    return phone.dialog.textContent();
+  };
+  await page.clock.install();
+  expect(await warning()).toContain('1 awaiting your action plan');
+  await phone.answer('Stay signed in');
+  await phone.openRecord('Feedback given');
+  await phone.tap('Delete');
+  await phone.answer('Delete');
+  await phone.isOn('My observations');
+  await phone.tap('Back');
+  await phone.isOn('Your progress');
+  expect(await warning()).toMatch(/Checking that the school has all your observations…\s*Stay/);
+});
+
+test('after a restore has ended the session, Sign out says to sign in again first', async ({
+  phone,
+  service,
+}) => {
+  const restore = await service.backUp();
+  await phone.signIn();
+  await phone.completeObservation();
+  await phone.seesCount('1 / 5');
+  await restore();
+  await phone.tap('Sign out');
+  await expect(phone.dialog).toContainText(/Your session has ended.*sign in again first/);
+  await expect(phone.dialog).not.toContainText('Nothing');
+  await phone.answer('Stay signed in');
+  await phone.signIn();
+  await expect.poll(() => service.exported()).toMatchObject([{ wentWell: WENT_WELL }]);
 });
 
 test('signing out in one tab signs out the other', async ({ phone }) => {

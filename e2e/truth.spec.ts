@@ -278,7 +278,7 @@ test('a 401 under "Sign out?" waits for the answer, and staying keeps the work',
   await phone.tap('Sign out');
   await expect(phone.dialog).toContainText('1 waiting to send');
   late.release();
-  await phone.sees('Your session has ended');
+  await expect(phone.dialog).toContainText(/Your session has ended.*1 waiting to send/);
   await expect(phone.text('Your work is kept')).toHaveCount(0);
   await phone.answer('Stay signed in');
   await phone.sees('Your work is kept on this device');

@@ -116,6 +116,12 @@ export async function tour({ phone, service, wifi }, look, startAt = '/') {
     await phone.tapRow(text);
     await phone.isOn('Observation');
     await look(`detail-${name}`);
+    if (name === 'draft') {
+      await phone.tap('Delete');
+      await expect(phone.button('Keep')).toBeFocused();
+      await look('delete');
+      await phone.answer('Keep');
+    }
     await phone.tap('Back');
     await phone.isOn('My observations');
   }

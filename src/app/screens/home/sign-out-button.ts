@@ -1,37 +1,29 @@
-import { Component, inject, signal } from '@angular/core';
-import { Router } from '@angular/router';
+import { Component, inject } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
-import { firstValueFrom, timer } from 'rxjs';
 import { injectWorkspace } from '../../records/workspaces';
 import { Session } from '../../school/session';
 import { Confirmation } from '../parts/page/confirmation';
 import { counted, tally } from '../parts/words';
 
-/** Long enough for a working network, and far short of the request timeout. */
-const SEND_FIRST_MS = 2000;
+const QUESTION = { header: 'Sign out?', decline: 'Stay signed in', accept: 'Sign out' };
 
 @Component({
   selector: 'app-sign-out-button',
   imports: [IonButton],
-  template: `
-    <ion-button fill="clear" expand="block" (click)="signOut()">{{
-      sending() ? 'Sending…' : 'Sign out'
-    }}</ion-button>
-  `,
+  template: '<ion-button fill="clear" expand="block" (click)="signOut()">Sign out</ion-button>',
 })
 export class SignOutButton {
   private readonly workspace = injectWorkspace();
   private readonly session = inject(Session);
   private readonly confirmation = inject(Confirmation);
-  private readonly router = inject(Router);
-
-  protected readonly sending = signal(false);
 
   protected async signOut(): Promise<void> {
     if (this.session.signingOut()) return;
     this.session.signingOut.set(true);
+    // It sends and checks behind the warning, whose words follow.
+    void this.workspace.refresh();
     try {
-      if (!(await this.sendAndAsk())) return;
+      if (!(await this.confirmation.ask(() => ({ ...QUESTION, message: this.warning() })))) return;
       await this.workspace.erase();
       await this.session.signOut();
     } finally {
@@ -39,26 +31,25 @@ export class SignOutButton {
     }
   }
 
-  private async sendAndAsk(): Promise<boolean> {
-    const address = this.router.url;
-    this.sending.set(true);
-    await Promise.race([this.workspace.refresh(), firstValueFrom(timer(SEND_FIRST_MS))]);
-    this.sending.set(false);
-    // The learner may have moved on while it was sending.
-    if (this.router.url !== address) return false;
-    const question = { header: 'Sign out?', decline: 'Stay signed in', accept: 'Sign out' };
-    return this.confirmation.ask(() => ({ ...question, message: this.warning() }));
+  private warning(): string {
+    const loss = this.certainLoss();
+    if (this.session.refused()) {
+      return `Your session has ended. Stay, and sign in again first, or feedback may be lost. ${loss}`;
+    }
+    if (loss) return loss;
+    if (this.workspace.trouble()) {
+      return "Nothing is waiting to send, but the school's records could not be checked just now.";
+    }
+    return this.workspace.refreshing()
+      ? 'Checking that the school has all your observations…'
+      : 'All your observations are with the school. Nothing will be lost.';
   }
 
-  private warning(): string {
+  private certainLoss(): string {
     const unsent = this.workspace.unsent();
     const damagedCount = this.workspace.damagedCount();
-    if (unsent.length + damagedCount > 0) {
-      const total = counted(unsent.length + damagedCount, 'unsent observation');
-      return `${total} will be deleted for good: ${tally(unsent, damagedCount)}.`;
-    }
-    return this.workspace.refreshing() || this.workspace.trouble()
-      ? "Nothing is waiting to send, but the school's records could not be checked just now."
-      : 'All your observations are with the school. Nothing will be lost.';
+    const total = unsent.length + damagedCount;
+    if (total === 0) return '';
+    return `${counted(total, 'unsent observation')} will be deleted for good: ${tally(unsent, damagedCount)}.`;
   }
 }

@@ -44,9 +44,10 @@
           </section>
         }
       } @else if (narrative() === null) {
+        @let trouble = workspace.trouble();
         <p class="notice" role="status">
           This feedback is with the school, not on this device.
-          {{ workspace.trouble() ? 'Connect to read it.' : 'Loading it…' }}
+          {{ trouble ? words.TROUBLES[trouble] + '. The app keeps trying.' : 'Loading it…' }}
         </p>
       }
     </article>

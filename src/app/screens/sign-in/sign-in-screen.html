@@ -12,7 +12,8 @@
         <p class="notice bad">
           <strong>{{ words }}</strong>
         </p>
-      } @else if (sessionEnded()) {
+      }
+      @if (sessionEnded()) {
         <p class="notice"><strong>Sign in again</strong> Your work is kept on this device.</p>
       }
     </div>

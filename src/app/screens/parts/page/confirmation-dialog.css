@@ -1,5 +1,7 @@
 :host {
   width: 21rem;
+  max-width: calc(100% - 32px);
+  max-height: calc(100% - 32px);
   padding: 20px 20px 12px;
   border: 0;
   border-radius: 20px;
@@ -7,6 +9,20 @@
   color: var(--ink);
   line-height: 1.35;
   overflow-wrap: anywhere;
+}
+
+/* With large text only the message scrolls, so that the question and both answers show. */
+:host[open] {
+  display: grid;
+  grid-template-rows: auto 1fr;
+}
+
+h2 {
+  font-size: min(1.375rem, 10vw);
+}
+
+p {
+  overflow: auto;
 }
 
 :host::backdrop {

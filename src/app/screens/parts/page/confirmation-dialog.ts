@@ -7,7 +7,9 @@ import { Confirmation } from './confirmation';
     @let asked = confirmation.question();
     <h2 id="question">{{ asked?.header }}</h2>
     <p id="stakes" aria-live="polite">{{ asked?.message }}</p>
-    <button class="safe" (click)="confirmation.answer(false)">{{ asked?.decline }}</button>
+    <button class="safe" autofocus (click)="confirmation.answer(false)">
+      {{ asked?.decline }}
+    </button>
     <button [class.bad]="!asked?.acceptIsHarmless" (click)="confirmation.answer(true)">
       {{ asked?.accept }}
     </button>
