@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildWorker } from '../scripts/build-worker.js';
 import { checkForUpdate, expect, relaunchOffline, test, WORKER } from './support/offline';
@@ -12,15 +12,24 @@ const script = (path) =>
   answer(200, readFileSync(path, 'utf8'), { 'content-type': 'text/javascript' });
 const cacheNames = (phone) => phone.page.evaluate(() => caches.keys());
 
-/** Publishes the app with another title. */
+/** Publishes the app with another title, and its main script under another name. */
 async function publishNewRelease({ scratch }, wifi) {
   const folder = join(scratch.path, 'next');
   cpSync('dist/app', folder, { recursive: true });
-  const page = readFileSync('dist/app/index.html', 'utf8').replace('Clinical Feedback', 'Next');
+  const oldPage = readFileSync('dist/app/index.html', 'utf8');
+  const [oldMain] = /main-[\w-]+\.js/.exec(oldPage);
+  const page = oldPage.replace('Clinical Feedback', 'Next').replace(oldMain, 'main-next.js');
   writeFileSync(join(folder, 'index.html'), page);
+  const main = {
+    request: /^GET \/main-next\.js/,
+    text: readFileSync(join(folder, oldMain), 'utf8'),
+  };
+  renameSync(join(folder, oldMain), join(folder, 'main-next.js'));
+  wifi.on(main.request, script(join(folder, 'main-next.js')));
   await buildWorker(folder);
   wifi.on(INDEX, answer(200, page));
   wifi.on(WORKER, script(join(folder, 'service-worker.js')));
+  return main;
 }
 
 /** Release 1.1's own worker, around Angular's, which then keeps a copy of today's files. */
@@ -86,6 +95,23 @@ test('a release that arrives damaged leaves the copy as it was', async ({
   expect(await checkForUpdate(phone)).toBe('redundant');
   await relaunchOffline(phone, wifi);
   await expect(phone.page).toHaveTitle('Clinical Feedback');
+  await expect(phone.field('What went well')).toHaveValue(WENT_WELL);
+});
+
+test("a wrong script that the browser's cache has kept does not block the update", async ({
+  phone,
+  service,
+  wifi,
+}) => {
+  await openDraft(phone);
+  const main = await publishNewRelease(service, wifi);
+  const forAYear = { 'content-type': 'text/javascript', 'cache-control': 'max-age=31536000' };
+  wifi.on(main.request, answer(200, main.text.slice(0, main.text.length / 2), forAYear));
+  expect(await checkForUpdate(phone)).toBe('redundant');
+  wifi.on(main.request, answer(200, main.text, forAYear));
+  expect(await checkForUpdate(phone)).toBe('activated');
+  await relaunchOffline(phone, wifi);
+  await expect(phone.page).toHaveTitle('Next');
   await expect(phone.field('What went well')).toHaveValue(WENT_WELL);
 });
 

@@ -38,11 +38,20 @@ export const watchedDownloads: WorkboxPlugin = {
   async fetchDidSucceed({ request, response, state }) {
     const watchdog: Watchdog | undefined = state?.['watchdog'];
     if (!watchdog) return response;
-    const progress = new WritableStream({ write: () => watchdog.noteProgress() });
-    await response.clone().body?.pipeTo(progress);
-    watchdog.stop();
-    if ((await integrityOf(response.clone())) === state?.['integrity']) return response;
-    throw new Error(`The answer for ${request.url} is not that file`);
+    const isRight = async (answer: Response): Promise<boolean> => {
+      const progress = new WritableStream({ write: () => watchdog.noteProgress() });
+      await answer.clone().body?.pipeTo(progress);
+      return (await integrityOf(answer.clone())) === state?.['integrity'];
+    };
+    try {
+      if (await isRight(response)) return response;
+      // The browser's cache may keep a wrong answer for a year, and give it at every try.
+      const fresh = await fetch(request, { cache: 'reload' });
+      if (await isRight(fresh)) return fresh;
+      throw new Error(`The answer for ${request.url} is not that file`);
+    } finally {
+      watchdog.stop();
+    }
   },
 };
 
