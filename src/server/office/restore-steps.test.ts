@@ -1,0 +1,115 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { chmodSync, copyFileSync, existsSync, mkdirSync, readdirSync } from 'node:fs';
+import { readFileSync, rmSync, statSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import { join, resolve } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { CLI, Service } from '../../../e2e/support/service';
+
+const BACKUP = 'backup-2027-01-05.sqlite';
+const IS_ROOT = process.getuid() === 0;
+/** Root may write anywhere, so under root the service's user is another. */
+const USER = IS_ROOT ? 'nobody' : userInfo().username;
+const UID = Number(execFileSync('id', ['-u', USER]));
+
+/** The shell blocks under one of the manual's headings. */
+function linesUnder(heading) {
+  const sections = readFileSync('docs/school.md', 'utf8').split(/^## /m);
+  const section = sections.find((text) => text.startsWith(`${heading}\n`));
+  return [...section.matchAll(/```sh\n([^]*?)```/g)].map(([, lines]) => lines);
+}
+
+let service, office, parent;
+beforeEach(async () => {
+  service = new Service({ demo: false });
+  office = service.scratch.path;
+  parent = join(office, 'lib');
+  mkdirSync(parent);
+  service.env.DATA_DIR = join(parent, 'clinical feedback');
+  copyFileSync('sample-roster/roster.xlsx', join(office, 'roster.xlsx'));
+
+  await service.importRoster();
+  addObservation('in the backup').close();
+  await service.run('backup', join(office, BACKUP));
+  // A crash leaves the newest rows in the log.
+  const crashed = addObservation('in the log');
+  copyFileSync(`${service.databasePath}-wal`, join(office, 'log'));
+  copyFileSync(service.databasePath, join(office, 'database'));
+  crashed.close();
+  copyFileSync(join(office, 'log'), `${service.databasePath}-wal`);
+  copyFileSync(join(office, 'database'), service.databasePath);
+
+  execFileSync('chown', ['-R', USER, service.env.DATA_DIR, join(office, BACKUP)]);
+  chmodSync(office, 0o755);
+  chmodSync(parent, 0o555);
+});
+afterEach(() => {
+  chmodSync(parent, 0o755);
+  return service.dispose();
+});
+
+function addObservation(id) {
+  const insert = `INSERT INTO observations VALUES ('${id}', 's1001', '{}')`;
+  return new Sqlite(service.databasePath).exec(insert);
+}
+
+function idsIn(path) {
+  const database = new Sqlite(path);
+  const ids = database.prepare('SELECT id FROM observations ORDER BY id').pluck().all();
+  database.close();
+  return ids;
+}
+
+function paste(lines, uid?) {
+  const script = lines.replace('clinical-feedback', `"${process.execPath}" "${resolve(CLI)}"`);
+  return spawnSync('sh', ['-c', script], { cwd: office, env: service.env, uid, encoding: 'utf8' });
+}
+
+function expectRestored(importLine) {
+  expect(statSync(service.databasePath)).toMatchObject({ uid: UID, mode: 0o100600 });
+  expect(paste(importLine)).toMatchObject({
+    status: 0,
+    stdout: expect.stringContaining(`Database: ${service.databasePath}\n`),
+  });
+  expect(idsIn(service.databasePath)).toEqual(['in the backup']);
+}
+
+test('a user who cannot write to the parent restores, twice, and keeps the old database', () => {
+  const [replace, importLine] = linesUnder('Restore');
+  const { status, stdout } = paste(replace, UID);
+  expect(status).toBe(0);
+  const [aside] = /(?<=is in ).*/.exec(stdout);
+  expect(idsIn(join(aside, 'school.sqlite'))).toEqual(['in the backup', 'in the log']);
+  expectRestored(importLine);
+
+  rmSync(service.databasePath);
+  expect(paste(replace, UID).status).toBe(0);
+  expectRestored(importLine);
+});
+
+test('after a line has failed, the database is where it was', () => {
+  rmSync(join(office, BACKUP));
+  expect(paste(linesUnder('Restore')[0], UID)).toMatchObject({ status: 1, stdout: '' });
+  expect(idsIn(service.databasePath)).toEqual(['in the backup', 'in the log']);
+});
+
+test.runIf(IS_ROOT)('root is turned away before anything moves', () => {
+  const before = readdirSync(service.env.DATA_DIR);
+  expect(paste(linesUnder('Restore')[0]).stderr).toContain('Run this as the user who owns');
+  expect(readdirSync(service.env.DATA_DIR)).toEqual(before);
+});
+
+test('the steps for a lost disk give the school back, and overwrite nothing', () => {
+  const [make, importLine] = linesUnder('Restore after a lost disk');
+  const asRoot = () => paste(make.replace('-R feedback', `-R ${USER}`)).status;
+  chmodSync(parent, 0o755);
+  expect(asRoot()).toBe(1);
+  expect(existsSync(`${service.databasePath}-wal`)).toBe(true);
+  expect(idsIn(service.databasePath)).toHaveLength(2);
+
+  rmSync(service.env.DATA_DIR, { recursive: true });
+  expect(asRoot()).toBe(0);
+  expect(statSync(service.env.DATA_DIR)).toMatchObject({ uid: UID, mode: 0o40700 });
+  expectRestored(importLine);
+});
