@@ -1,10 +1,10 @@
 import { closeSync, mkdirSync, openSync, statSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { randomSecret } from '../sign-in/secrets';
 import { UserError } from '../user-error';
 import { MIGRATIONS } from './migrations';
 import { reapplyRedactions } from './redactions';
+import { makeSigningKey, signingKeyOf } from './signing-key';
 
 export type Database = Sqlite.Database;
 
@@ -31,16 +31,9 @@ export function openDatabase(path: string): Database {
   database.pragma('synchronous = FULL');
   migrate(database);
   // Made at once, so that even a backup from before the first `serve` holds it.
-  if (!signingKeyOf(database)) {
-    database.prepare('INSERT OR IGNORE INTO signingKey VALUES (1, ?)').run(randomSecret());
-  }
+  if (!signingKeyOf(database)) makeSigningKey(database);
   reapplyRedactions(database);
   return database;
-}
-
-/** Kept with the database, so that one database's tokens and seals are worthless against another. */
-export function signingKeyOf(database: Database): string {
-  return database.prepare('SELECT secret FROM signingKey').pluck().get() as string;
 }
 
 function migrate(database: Database): void {

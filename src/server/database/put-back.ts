@@ -11,5 +11,5 @@ export function putBack(database: Database, record: Observation): boolean {
   const store = database.prepare(`
     INSERT INTO observations VALUES (?, ?, ?)
     ON CONFLICT DO UPDATE SET document = excluded.document WHERE document != excluded.document`);
-  return store.run(id, learnerId, JSON.stringify(record)).changes > 0;
+  return store.run(id, learnerId, JSON.stringify({ ...record, seal: undefined })).changes > 0;
 }

@@ -1,42 +1,76 @@
 // Each redacted record is kept in a file beside the database, which a restore leaves alone.
-import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import type { Observation } from '../../rules';
+import {
+  existsSync,
+  lchownSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import * as v from 'valibot';
+import { Observation } from '../../rules';
+import { redactLike, REMOVED } from '../observations/removed-words';
+import { isSealed, sealOf } from '../observations/seal';
 import { UserError } from '../user-error';
 import type { Database } from './database';
 import { putBack } from './put-back';
+import { mayHaveUnsealedRedactions, signingKeyOf } from './signing-key';
 
 function fileOf(database: Database): string {
   return database.name.replace(/(\.sqlite)?$/, '-redactions.json');
 }
 
-/** Call it with the database's write lock, which guards the file too. */
-function redactedRecords(database: Database): Observation[] {
-  const file = fileOf(database);
+function recordsIn(file: string): Observation[] {
   try {
-    return existsSync(file) ? (JSON.parse(readFileSync(file, 'utf8')) as Observation[]) : [];
-  } catch {
-    throw new UserError(`${file} cannot be read. Mend it, or remove it and redact again.`);
+    return v.parse(v.array(Observation), JSON.parse(readFileSync(file, 'utf8')));
+  } catch (error) {
+    const { code, message } = error as NodeJS.ErrnoException;
+    // A parser's message can quote feedback.
+    const damage = 'it is cut short or damaged. Put back a copy, or remove it and redact again';
+    throw new UserError(`${file} cannot be read: ${code ? message : damage}.`);
   }
 }
 
-/** The file comes first, so that the next opening finishes what a crash interrupts. */
-export function storeRedacted(database: Database, record: Observation): void {
-  const others = redactedRecords(database).filter(({ id }) => id !== record.id);
+/** Call it before the commit, so that the next opening finishes what a crash interrupts. */
+export function writeRedactions(database: Database): void {
+  const key = signingKeyOf(database);
+  const query = database.prepare('SELECT document FROM observations WHERE instr(document, ?)');
+  const records = query
+    .pluck()
+    .all(REMOVED)
+    .map((json) => JSON.parse(json as string) as Observation);
+  const sealed = records.map((record) => ({ ...record, seal: sealOf(record, key) }));
   const draft = `${fileOf(database)}.part`;
-  writeFileSync(draft, JSON.stringify([...others, record]), { mode: 0o600, flush: true });
+  rmSync(draft, { force: true });
+  writeFileSync(draft, JSON.stringify(sealed), { flag: 'wx', mode: 0o600, flush: true });
+  // Under sudo the file would be root's, and the service could not read it.
+  if (process.getuid?.() === 0) lchownSync(draft, statSync(database.name).uid, -1);
   renameSync(draft, fileOf(database));
-  putBack(database, record);
 }
 
 export function reapplyRedactions(database: Database): void {
   if (!existsSync(fileOf(database))) return;
-  const reapply = database.transaction(() =>
-    redactedRecords(database).map((record) => putBack(database, record)),
+  const key = signingKeyOf(database);
+  const isOwn = (record: Observation): boolean =>
+    record.seal ? isSealed(record, key) : mayHaveUnsealedRedactions(database);
+  // One that the database lacks goes in too, or its device could send the words again.
+  const reapply = (record: Observation): boolean =>
+    putBack(database, redactLike(storedObservation(database, record.id) ?? record, record));
+  // The write lock guards the file too.
+  const reapplyAll = database.transaction(() =>
+    recordsIn(fileOf(database)).filter(isOwn).map(reapply),
   );
-  if (reapply.immediate().includes(true)) {
+  if (reapplyAll.immediate().includes(true)) {
     database.exec('VACUUM');
     emptyLog(database);
   }
+}
+
+export function storedObservation(database: Database, id: string): Observation | undefined {
+  const query = 'SELECT document FROM observations WHERE id = lower(?)';
+  const document = database.prepare<[string], string>(query).pluck().get(id);
+  return document ? (JSON.parse(document) as Observation) : undefined;
 }
 
 /** False if another connection still needs the write-ahead log. */

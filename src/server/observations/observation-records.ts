@@ -3,8 +3,9 @@ import * as v from 'valibot';
 import { accept, Observation, REFUSALS } from '../../rules';
 import { Submission } from '../../rules/submission';
 import type { Clock } from '../clock';
-import { Database, signingKeyOf } from '../database/database';
+import type { Database } from '../database/database';
 import { putBack } from '../database/put-back';
+import { signingKeyOf } from '../database/signing-key';
 import { parseOrRefuse, Refusal } from '../refusal';
 import type { RosterQueries } from '../roster/roster-queries';
 import { isSealed, sealOf } from './seal';
@@ -45,7 +46,7 @@ export class ObservationRecords {
 
     if (v.is(Observation, body) && body.learnerId === learnerId && isSealed(body, this.key)) {
       const record = v.parse(Observation, { ...body, status: 'Submitted', serverError: null });
-      putBack(this.database, { ...record, seal: undefined });
+      putBack(this.database, record);
       return { record, isNew: true };
     }
     const json = JSON.stringify(this.admit(learnerId, parseOrRefuse(Submission, body, 422)));

@@ -12,7 +12,7 @@ import { readRoster } from '../roster/read-roster';
 import { rosterWarnings } from '../roster/warnings';
 import { UserError } from '../user-error';
 import { exportCsv } from './export-csv';
-import { eraseOldCopies, hasOldCopies, observationWithId, redact } from './redact';
+import { eraseOldCopies, observationWithId, redact } from './redact';
 import { writeWhole } from './whole-file';
 
 export async function importCommand(path: string, from: string, force: boolean): Promise<void> {
@@ -47,7 +47,11 @@ export async function backupCommand(path: string, file: string): Promise<void> {
   if (existsSync(file)) throw new UserError(`${file} exists. A backup never overwrites a file.`);
   // Opened without migrating, so that a backup before an upgrade still suits the old release.
   const database = new Sqlite(existingDatabase(path));
-  reapplyRedactions(database);
+  try {
+    reapplyRedactions(database);
+  } catch (error) {
+    console.error(`Warning: this backup may hold redacted words. ${(error as Error).message}`);
+  }
   await writeWhole(file, (draft) => database.prepare('VACUUM INTO ?').run(draft));
   console.log(`Backed up ${resolve(path)} to ${resolve(file)}`);
 }
@@ -57,13 +61,14 @@ export async function redactCommand(path: string, id: string): Promise<void> {
   // A wrong id is refused before anyone types a name.
   observationWithId(database, id);
   const count = redact(database, id, await (process.stdin.isTTY ? ask() : text(process.stdin)));
-  if (!hasOldCopies(database)) throw new UserError('Those words are not in that observation.');
+  // Also when nothing was found, since an earlier run may have been cut short.
   await eraseOldCopies(database);
-  console.log(
-    count > 0
-      ? `Replaced ${count} ${count === 1 ? 'time' : 'times'} with [removed].`
-      : 'Those words are not in that observation now. Finished a redaction that was cut short.',
-  );
+  if (count === 0) {
+    throw new UserError(
+      'Those words are not in that observation. Earlier redactions are complete.',
+    );
+  }
+  console.log(`Replaced ${count} ${count === 1 ? 'time' : 'times'} with [removed].`);
   console.log(
     'Back up now, so that a lost disk cannot undo this. Older backups still hold the words.',
   );

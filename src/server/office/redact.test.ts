@@ -90,11 +90,10 @@ describe('the command, while the service runs', () => {
     await once(command, 'close');
     reader.close();
     expect(await service.pipe('Jane Quixley', 'redact', sent.id)).toMatchObject({
-      code: 0,
-      stdout: expect.stringContaining('Finished a redaction that was cut short'),
+      code: 1,
+      stderr: expect.stringContaining('Earlier redactions are complete'),
     });
     expect(filesWithName()).toEqual([]);
-    expect((await service.pipe('Jane Quixley', 'redact', sent.id)).code).toBe(1);
   });
 
   test('succeeds among submits, and writes nothing outside the data folder', async () => {
@@ -117,7 +116,11 @@ describe('the command, while the service runs', () => {
   });
 
   test.each([
-    ['John Smith', undefined, 'Those words are not in that observation.'],
+    [
+      'John Smith',
+      undefined,
+      'Those words are not in that observation. Earlier redactions are complete.',
+    ],
     [' \n', undefined, 'Give the words to remove, in up to 2000 characters.'],
     [
       'Jane Quixley',

@@ -1,49 +1,38 @@
-import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import { setTimeout as delay } from 'node:timers/promises';
-import { DOMAINS, Observation } from '../../rules';
+import type { Observation } from '../../rules';
 import type { Database } from '../database/database';
-import { emptyLog, storeRedacted } from '../database/redactions';
+import { putBack } from '../database/put-back';
+import { emptyLog, storedObservation, writeRedactions } from '../database/redactions';
+import { REMOVED, rewriteBoxes } from '../observations/removed-words';
 import { UserError } from '../user-error';
 import { splitterAt } from './phrase';
 
-const BOXES = ['wentWell', 'toImprove', 'actionPlan', ...DOMAINS];
 const PAUSE_MS = 50;
 const QUIET_TRIES = 40;
-
-/** This file exists from a redaction until its old copies are erased. */
-const markerOf = (database: Database): string => `${database.name}-redacting`;
 
 /** Replaces the words in every box of one observation, and returns how often they stood there. */
 export function redact(database: Database, id: string, words: string): number {
   const split = splitterAt(words);
   let count = 0;
-  const withoutWords = (key: string, text: unknown): unknown => {
-    if (!BOXES.includes(key) || typeof text !== 'string') return text;
+  const withoutWords = (text: string): string => {
     const parts = split(text);
     count += parts.length - 1;
-    return parts.length > 1 ? parts.join('[removed]') : text;
+    return parts.length > 1 ? parts.join(REMOVED) : text;
   };
   const rewrite = database.transaction(() => {
-    const json = JSON.stringify(observationWithId(database, id), withoutWords);
-    if (count === 0) return;
-    writeFileSync(markerOf(database), '');
-    storeRedacted(database, JSON.parse(json) as Observation);
+    putBack(database, rewriteBoxes(observationWithId(database, id), withoutWords));
+    writeRedactions(database);
   });
   rewrite.immediate();
   return count;
 }
 
 export function observationWithId(database: Database, id: string): Observation {
-  const query = 'SELECT document FROM observations WHERE id = lower(?)';
-  const document = database.prepare<[string], string>(query).pluck().get(id);
-  if (document) return JSON.parse(document) as Observation;
+  const record = storedObservation(database, id);
+  if (record) return record;
   throw new UserError(
     'No observation has that id. Copy it from an export. After a restore it may not be back yet: ask the learner to open the app, and try again.',
   );
-}
-
-export function hasOldCopies(database: Database): boolean {
-  return existsSync(markerOf(database));
 }
 
 /** Old text stays in pages' spare room until they are rewritten, and in the log until it is cut. */
@@ -55,5 +44,4 @@ export async function eraseOldCopies(database: Database): Promise<void> {
     if (tries === QUIET_TRIES) console.error('Waiting for another program to finish reading…');
     await delay(PAUSE_MS);
   }
-  rmSync(markerOf(database), { force: true });
 }

@@ -1,6 +1,7 @@
 import type { Statement } from 'better-sqlite3';
 import type { Clock } from '../clock';
-import { Database, signingKeyOf } from '../database/database';
+import type { Database } from '../database/database';
+import { signingKeyOf } from '../database/signing-key';
 import { randomSecret } from './secrets';
 
 export interface Session {
