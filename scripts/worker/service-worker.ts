@@ -21,12 +21,3 @@ registerRoute(
 // An open page loads all its code at the start, so it runs on while the next launch gets this copy.
 void self.skipWaiting();
 clientsClaim();
-
-self.addEventListener('activate', (event) => event.waitUntil(deleteAngularCaches()));
-
-/** Releases up to 1.1 kept their copy there. */
-async function deleteAngularCaches(): Promise<void> {
-  for (const name of await caches.keys()) {
-    if (name.startsWith('ngsw:')) await caches.delete(name);
-  }
-}

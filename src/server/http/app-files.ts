@@ -10,14 +10,11 @@ export async function appFiles(service: FastifyInstance, directory: string): Pro
     root: directory,
     preCompressed: true,
     cacheControl: false,
-    setHeaders: (response, path) => {
+    setHeaders: (reply, path) => {
       const forever = 'public, max-age=31536000, immutable';
-      response.setHeader('cache-control', HASHED_FILE.test(path) ? forever : 'no-cache');
+      reply.header('cache-control', HASHED_FILE.test(path) ? forever : 'no-cache');
     },
   });
-
-  // On a 404 here, the worker of releases up to 1.1 deletes its copy before the new one is whole.
-  service.get('/ngsw.json', (_request, reply) => reply.code(503).send());
 
   service.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
