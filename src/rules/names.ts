@@ -85,6 +85,13 @@ export function surnameMatches({ surname, fullName }: Names, typed: string): boo
   });
 }
 
+/** An observer who copies their surname from the name on the form must not be turned away. */
+export function showsSurname({ surname, fullName }: Names): boolean {
+  // Chinese, Japanese and Korean put no space after it.
+  if (!/\p{LC}/u.test(surname)) return foldName(fullName).includes(foldName(surname));
+  return wordsBeside([surname, withoutGeneration(surname)], wordsOf(fullName)).length > 0;
+}
+
 /** A corrected or married name keeps a word of the old one, other than a title or an initial. */
 export function couldBeOnePerson(name: string, otherName: string): boolean {
   const tellingParts = (whole: string): string[] => [

@@ -157,22 +157,34 @@ describe('import, while the service runs', () => {
     const { code, stdout, stderr } = await service.run('import', folder);
     expect([code, stdout]).toEqual([0, expect.stringContaining('Observers: 3 added (a, b, c)')]);
     expect(stderr.trimEnd().split('\n')).toEqual([
+      'Warning: The column active is over a week out of step with the dates of psy-1',
       'Warning: a and b share a rotation as "Wei Chen, resident"; tell them apart in fullName',
       'Warning: psy-1 is active but has no encounter types',
       'Warning: psy-1 is active but has no observers',
-      'Warning: psy-1 is active, but runs from 2027-03-01 to 2027-04-23; check its column active',
     ]);
+    expect((await service.run('import', folder)).stderr).not.toContain('share a rotation');
   });
 
-  test('warns when the change of block has been forgotten', async () => {
-    service = new Service({ env: onDay('2026-12-01') });
-    expect((await service.run('import', 'sample-roster')).stderr).toContain(
-      'Warning: paed-1 is not active, but runs from 2026-11-02 to 2026-12-18',
-    );
-    Object.assign(service.env, onDay('2027-01-30'));
+  test.each([
+    ['2026-12-10', 'derm-1, med-1, paed-1, surg-1'],
+    ['2026-12-27', 'derm-1, med-1, surg-1'],
+    ['2026-12-28', ''],
+    ['2027-01-01', ''],
+    ['2027-02-05', ''],
+    ['2027-02-06', 'derm-1'],
+  ])('on %s, one line at most names the blocks that are out of step', async (day, ids) => {
+    service = new Service({ env: onDay(day) });
     expect((await service.run('import', 'sample-roster')).stderr).toBe(
-      'Warning: derm-1 is active, but runs from 2027-01-04 to 2027-01-29; check its column active\n',
+      ids && `Warning: The column active is over a week out of step with the dates of ${ids}\n`,
     );
+  });
+
+  test("says nothing when the office switches to Monday's blocks on Friday", async () => {
+    service = new Service({ env: onDay('2027-01-01') });
+    const folder = service.scratch.roster({
+      'rotations.csv': (text) => text.replace('2026-12-18', '2027-01-03'),
+    });
+    expect(await service.run('import', folder)).toMatchObject({ code: 0, stderr: '' });
   });
 
   test.each([
@@ -199,7 +211,7 @@ describe('import, while the service runs', () => {
     const refused = await service.run('import', classOf(30));
     expect(refused.code).toBe(1);
     expect(refused.stderr).toMatch(
-      /^This would retire 150 of the 179 learners on active rotations\.\n[^]*150 retired \(l27, [^]*--force.\nNothing was imported.\n$/,
+      /^This would cut off or retire 150 of the 179 learners on active rotations\.\n[^]*150 retired \(l27, [^]*--force.\nNothing was imported.\n$/,
     );
     expect((await service.run('import', classOf(30), '--force')).stdout).toContain('150 retired');
   });

@@ -21,8 +21,7 @@ Commands:
 Options:
   --demo         Use the demo's database. With serve: a sample roster and a stand-in
                  sign-in page, on 127.0.0.1 only.
-  --force        With import: go ahead although it retires many people, gives an id
-                 to another name, or reads an id differently.
+  --force        With import: go ahead although it stopped for you to check.
   --version      Show the version.
   -h, --help     Show this help.
 

@@ -9,8 +9,10 @@ const MAX_TEXT_LENGTH = 200;
 // German Excel saves a true or false cell in its own words.
 const YES = ['true', 'yes', 'y', 't', '1', 'wahr'];
 const NO = ['false', 'no', 'n', 'f', '0', 'falsch'];
-const LIST_SEPARATOR = /[\s,;]+/;
-const ROUNDED = /^\d([.,]\d+)?E\+\d+$/i;
+export const LIST_SEPARATOR = /[\s,;]+/;
+const ROUNDED = /\dE\+\d\d/i;
+/** 20,271,234, 20.271.234 or 20271234.00. A code such as 1.0 or 2.100 is left alone. */
+const AMOUNT = /^\P{L}*(\d,\d{3}|([. ]\d{3}){2}|[.,]00+|\d{4}\.0)$/u;
 const FORMULA_ERROR = /^#(N\/A|NV|[\p{Lu}/0]+[!?])$/u;
 const DATE_CELL = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
@@ -34,6 +36,7 @@ export const personName: Cell<string> = v.pipe(text, v.regex(/\p{L}/u, 'has no l
 export const id: Cell<string> = v.pipe(
   text,
   v.check((id) => !ROUNDED.test(id), `is a long id that a spreadsheet rounded; ${RETYPE_AS_TEXT}`),
+  v.check((id) => !AMOUNT.test(id), `is formatted as an amount; ${RETYPE_AS_TEXT}`),
 );
 
 export const rotationId: Cell<string> = v.pipe(

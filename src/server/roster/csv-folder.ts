@@ -61,9 +61,9 @@ function delimiterOf(text: string, columns: string[]): string {
 function parseLines(text: string, delimiter: string): Line[] {
   const lines: Line[] = [];
   let number = 1;
-  // The parser takes a quotation mark as such only at the very start of a cell.
-  const spacesBeforeQuote = new RegExp(`(?<=^|${delimiter}) +(?=")`, 'gm');
-  Papa.parse<string[]>(text.replace(spacesBeforeQuote, '').trimEnd(), {
+  // The parser allows no space before a cell's quotation mark. A match takes in the whole cell.
+  const quotedCell = new RegExp(`(?<=^|${delimiter}) *("[^"]*(?:""[^"]*)*")`, 'gm');
+  Papa.parse<string[]>(text.replace(quotedCell, '$1').trimEnd(), {
     delimiter,
     step: ({ data, errors }) => {
       if (errors.length > 0) throw new SheetFault(STRAY_QUOTE, number);

@@ -67,6 +67,20 @@ describe('retiring learners', () => {
     expect(new RosterQueries(database).learners()).toHaveLength(size);
   });
 
+  test.each(['', 'paed-1'])('a class whose lists all become %j needs force', (list) => {
+    load(learners(classmates(400, 'med-1 paed-1')));
+    const cutOff = learners(classmates(400, list));
+    expect(() => load(cutOff)).toThrow('cut off or retire 400 of the 400 learners');
+    expect(load(cutOff, true).learners.changed).toHaveLength(400);
+  });
+
+  test('a class may move to the block that starts as theirs ends', () => {
+    load(learners(classmates(100)));
+    const rotations = (text) => text.replace('5,true', '5,false').replace('3,false', '3,true');
+    const changes = load({ 'rotations.csv': rotations, ...learners(classmates(100, 'paed-1')) });
+    expect(changes.learners.changed).toHaveLength(100);
+  });
+
   test('a class whose rotations have all ended may go', () => {
     load(learners(classmates(20) + classmates(100, 'paed-1', 'graduate')));
     expect(load(learners(classmates(20))).learners.retired).toHaveLength(100);
@@ -119,6 +133,47 @@ describe('an id that goes to another person', () => {
     expect(() => load(learners('b,Ada Byron,3,med-1\na,Grace Hopper,3,med-1'))).toThrow(
       'Learners: id "a" was Ada Byron and would be Grace Hopper',
     );
+  });
+});
+
+describe('a surname that the full name does not hold', () => {
+  const named = (fullName, surname) => ({
+    'observers.csv': (text) => `${text}new,"${fullName}",${surname},other,med-1`,
+  });
+
+  test.each(['Amara Eze', 'Amara Okafor-Eze'])('stops a marriage to %s, once', (fullName) => {
+    load({});
+    const married = { 'observers.csv': (text) => text.replace('Amara Okafor', fullName) };
+    expect(() => load(married)).toThrow(
+      `Observers: id "obs-01" would show as ${fullName} but have to type Okafor.`,
+    );
+    load(married, true);
+    expect(load(married).observers.changed).toEqual([]);
+  });
+
+  test('stops a column that was sorted alone', () => {
+    const swap = (text) => text.replace(',Okafor,', ',Chen,').replace('Chen,Chen', 'Chen,Okafor');
+    expect(() => load({ 'observers.csv': swap })).toThrow(/type Chen.*\n.*type Okafor/);
+  });
+
+  test.each([
+    ['Alice Collins', 'Li'],
+    ['王伟', 'Wang'],
+    ['张伟', '王'],
+  ])('stops %s with %s', (fullName, surname) => {
+    expect(() => load(named(fullName, surname))).toThrow('Check its surname');
+  });
+
+  test.each([
+    ['王伟', '王'],
+    ['王伟 (Wei Wang)', 'Wang'],
+    ['OKAFOR, Ben', 'Okafor'],
+    ['Dr A.Müller', 'Mueller'],
+    ['Tom Hale', 'Hale Jr.'],
+    ['José García López', 'Garcia'],
+    ['Jo Smith-Jones', 'Smith Jones'],
+  ])('is not %s with %s', (fullName, surname) => {
+    expect(load(named(fullName, surname)).observers.added).toContain('new');
   });
 });
 

@@ -99,6 +99,21 @@ describe('files as people save them read like clean ones', () => {
     ]);
   });
 
+  test.each([
+    ['"Breaking bad news, ""SPIKES"""', 'Breaking bad news, "SPIKES"'],
+    [' "Say ""no"", ""why""" ', 'Say "no", "why"'],
+    ['"First,\n ""second"""', 'First, "second"'],
+    ['The "SPIKES" model', 'The "SPIKES" model'],
+  ])('the cell %s is read as written', (cell, name) => {
+    const edit = (text) => text.replace('Admission history', cell);
+    expect(read(scratch.roster({ 'encounter-types.csv': edit })).encounterTypes[0].name).toBe(name);
+  });
+
+  test.each(['1.0', '2.100', '3.1.2', 'a1.00'])('the code %s is an id', (id) => {
+    const edit = (text) => text.replace('med-history', id);
+    expect(read(scratch.roster({ 'encounter-types.csv': edit })).encounterTypes[0].id).toBe(id);
+  });
+
   test('a one-word name is its own surname', () => {
     const edit = (text) => `${text}obs-09,Suharti,,nurse,med-1`;
     expect(read(scratch.roster({ 'observers.csv': edit })).observers[8].surname).toBe('Suharti');
@@ -131,6 +146,10 @@ describe('a fault is told by file, line and cause', () => {
     ...['2.027E+11', '"2,027E+11"', '2e+11'].map((id) => [
       replacing('s1002', id),
       `learners.csv, line 3: id "${id.replaceAll('"', '')}" is a long id that a spreadsheet rounded; format the column as Text and enter the ids again`,
+    ]),
+    ...['"20,271,234"', '20.271.234', '20271234.00', '20271234.0'].map((id) => [
+      replacing('s1002', id),
+      `learners.csv, line 3: id "${id.replaceAll('"', '')}" is formatted as an amount; format the column as Text and enter the ids again`,
     ]),
     [
       replacing('Noor Haddad', '#N/A'),

@@ -20,8 +20,8 @@ export interface Roster {
 export function readRoster(source: RosterSource): Roster {
   const reader = new TableReader(source);
   const rotationRows = [...reader.rows('rotations', rotationShape([]))];
-  const known = new Set(rotationRows.map(({ cells }) => cells['id']?.toLowerCase()));
-  const rotationIds = cell.rotationList(known, source.labelOf('rotations'));
+  for (const { cells } of rotationRows) reader.rotationIds.add(cells['id']?.toLowerCase());
+  const rotationIds = cell.rotationList(reader.rotationIds, source.labelOf('rotations'));
   const { id, text: name, personName } = cell;
 
   const rotationId = v.pipe(rotationIds, v.nonEmpty('names no rotation'));

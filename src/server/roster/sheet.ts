@@ -16,11 +16,17 @@ export interface RosterSource {
 export interface Line {
   readonly number: number;
   readonly values: readonly string[];
+  /** In a workbook, the values without those that a merge brings down from above. */
+  readonly own?: readonly string[];
+  /** In a workbook, the values before they were formatted. */
+  readonly stored?: readonly unknown[];
 }
 
 export interface SheetRow {
   readonly line: number;
   readonly cells: Readonly<Record<string, string>>;
+  /** The values that have no header above them. */
+  readonly unnamed: readonly string[];
   readonly overflows: boolean;
 }
 
@@ -39,6 +45,8 @@ export const HEADER_SEARCH_ROWS = 20;
 export const UNCALCULATED = '#FORMULA!';
 /** A tick box that nobody has ticked reads as false, also in a row that is not in use. */
 const UNUSED_CELL = /^(false|falsch|)$/i;
+/** A count, a year or a flag is the number in its cell, however that is shown. */
+const UNFORMATTED_COLUMNS = ['requiredCount', 'programmeYear', 'isCore', 'active'];
 
 export function isCalled(name: string, sheet: SheetName): boolean {
   return foldName(name.replace(/\.csv$/i, '')) === foldName(sheet);
@@ -82,16 +90,21 @@ export function* rowsOf(
   // Excel pads the header with empty cells to the width of the longest row.
   const width = allowsNotes ? Infinity : header.values.findLastIndex(Boolean) + 1;
   let isEmpty = true;
-  for (const { number, values } of lines.slice(lines.indexOf(header) + 1)) {
+  for (const { number, values, own = values, stored = [] } of lines.slice(
+    lines.indexOf(header) + 1,
+  )) {
     const cells: Record<string, string> = {};
-    for (const [column, position] of positions) cells[column] = values[position] ?? '';
+    for (const [column, at] of positions) {
+      const isNumber = typeof stored[at] === 'number' && UNFORMATTED_COLUMNS.includes(column);
+      cells[column] = isNumber ? String(stored[at]) : (values[at] ?? '');
+    }
     const overflows = values.findLastIndex(Boolean) >= width;
-    const isUnused = !overflows && Object.values(cells).every((value) => UNUSED_CELL.test(value));
-    // A header that is merged over two rows shows in both.
+    const isUnused = !overflows && positions.every(([, at]) => UNUSED_CELL.test(own[at] ?? ''));
     const repeatsHeader = positions.every(([, at]) => values[at] === header.values[at]);
     if (isUnused || repeatsHeader) continue;
     isEmpty = false;
-    yield { line: number, cells, overflows };
+    const unnamed = values.filter((value, at) => value && !names[at]);
+    yield { line: number, cells, unnamed, overflows };
   }
   if (isEmpty) throw new SheetFault('there are no rows below the header', header.number);
 }

@@ -1,25 +1,31 @@
-import { Cell, CellValue, formatValue, Sheet } from 'hucre';
+import type { Cell, CellValue, Sheet } from 'hucre';
+import { format } from 'numfmt';
 import { Line, SheetFault, tidy, UNCALCULATED } from './sheet';
 import { MAX_ROWS } from './workbook-repairs';
 
+/** These round a number of twelve digits to fit its column, though the cell holds it whole. */
+const PLAIN_FORMAT = /^(General|@)$/i;
+
 /** A sheet's rows as a CSV file would hold what they show, so that one set of rules reads both. */
 export function shownLines({ rows, cells, merges = [] }: Sheet): Line[] {
-  const grid = rows.map((values, row) => {
-    const shown = values.map((value, column) => textOf(value, cells?.get(`${row},${column}`)));
-    return shown.slice(0, shown.findLastIndex(Boolean) + 1);
+  const lines = rows.map((stored, row) => {
+    const shown = stored.map((value, column) => textOf(value, cells?.get(`${row},${column}`)));
+    const own = shown.slice(0, shown.findLastIndex(Boolean) + 1);
+    return { number: row + 1, values: [...own], own, stored };
   });
-  if (grid.slice(MAX_ROWS).some((values) => values.length > 0)) {
+  if (lines.slice(MAX_ROWS).some(({ own }) => own.length > 0)) {
     throw new SheetFault(`there are rows below the limit of row ${MAX_ROWS}`);
   }
   // A merged cell shows its first value beside each of its rows, and hides any other.
   for (const { startRow, endRow, startCol, endCol } of merges) {
-    const value = grid[startRow]?.[startCol] ?? '';
-    for (const values of grid.slice(startRow, endRow + 1)) {
-      values.fill('', startCol, endCol + 1);
-      values[startCol] = value;
+    const first = lines[startRow];
+    for (const { values, stored } of lines.slice(startRow, endRow + 1)) {
+      values[startCol] = first?.own[startCol] ?? '';
+      stored[startCol] = first?.stored[startCol] ?? null;
+      for (const cells of [values, stored]) cells.fill('', startCol + 1, endCol + 1);
     }
   }
-  return grid.map((values, index) => ({ number: index + 1, values }));
+  return lines;
 }
 
 function textOf(value: CellValue, cell?: Cell): string {
@@ -28,7 +34,7 @@ function textOf(value: CellValue, cell?: Cell): string {
   if (value instanceof Date) return value.toJSON() ?? '#NUM!';
   // A spreadsheet keeps fifteen digits, so a longer id has been rounded and must show it.
   if (typeof value === 'number' && value >= 1e15) return value.toExponential();
-  // hucre knows General only when it stands alone.
-  const format = cell?.style?.numFmt?.replace(/(?<=.)General|General(?=.)/i, '0');
-  return tidy(format ? formatValue(value, format) : String(value));
+  const pattern = cell?.style?.numFmt ?? 'General';
+  if (value === '' || PLAIN_FORMAT.test(pattern)) return tidy(String(value));
+  return tidy(format(pattern, value, { throws: false, invalid: '#FORMAT!' }));
 }

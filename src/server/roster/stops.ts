@@ -1,5 +1,5 @@
 // What an import may not do to the stored roster, or not without --force.
-import { couldBeOnePerson } from '../../rules';
+import { couldBeOnePerson, showsSurname } from '../../rules';
 import { RETYPE_AS_TEXT } from './cells';
 import {
   describeChanges,
@@ -46,6 +46,7 @@ export function stopIfDoubtful(proposed: Import): void {
     ...PEOPLE.flatMap((table) => massRetirement(proposed, table)),
     ...TABLES.flatMap((table) => reformattedIds(proposed, table)),
     ...PEOPLE.flatMap((table) => reusedIds(proposed, table)),
+    ...strangeSurnames(proposed),
   ];
   if (doubts.length === 0) return;
   const summary = [
@@ -57,19 +58,21 @@ export function stopIfDoubtful(proposed: Import): void {
 }
 
 function massRetirement({ before, after, changes }: Import, table: TableName): string[] {
-  if (changes[table].retired.length <= USUAL_DEPARTURES) return [];
   // A new block may start in the same import that ends the last.
   const isActive = (id: string): boolean =>
     Boolean(before.rotations.get(id)?.['active'] || after.rotations.get(id)?.['active']);
-  const active = [...before[table].values()].filter(
-    (row) => !row['retired'] && (JSON.parse(String(row['rotationIds'])) as string[]).some(isActive),
-  );
-  const leaving = active.filter(({ id }) => after[table].get(id)?.['retired']).length;
-  if (leaving <= active.length * USUAL_SHARE_OF_ACTIVE) return [];
-  return [`This would retire ${leaving} of the ${active.length} ${table} on active rotations.`];
+  const canWork = (row?: StoredRow): boolean =>
+    !row?.['retired'] && (JSON.parse(String(row?.['rotationIds'])) as string[]).some(isActive);
+  const active = [...before[table].values()].filter(canWork).map(({ id }) => id);
+  const leaving = active.filter((id) => !canWork(after[table].get(id)));
+  if (new Set([...leaving, ...changes[table].retired]).size <= USUAL_DEPARTURES) return [];
+  if (leaving.length <= active.length * USUAL_SHARE_OF_ACTIVE) return [];
+  return [
+    `This would cut off or retire ${leaving.length} of the ${active.length} ${table} on active rotations.`,
+  ];
 }
 
-/** Up to release 1.1, the import read a cell that shows u0456 as the number in it, 456. */
+/** A number format makes u0456 of the id 456. */
 function reformattedIds({ before, after, changes }: Import, table: TableName): string[] {
   const numbers = new Set(changes[table].retired.filter((id) => /^\d+$/.test(id)));
   const numberByName = new Map([...numbers].map((id) => [nameOf(before[table].get(id)), id]));
@@ -88,6 +91,15 @@ function reusedIds({ before, after, changes }: Import, table: TableName): string
     // A learner who has returned after a restore goes by their id.
     if (!was || was === id || couldBeOnePerson(was, now)) return [];
     return `${LABELS[table]}: id "${tidy(id)}" was ${was} and would be ${now}. Give another person a new id.`;
+  });
+}
+
+function strangeSurnames({ after, changes }: Import): string[] {
+  return [...changes.observers.changed, ...changes.observers.added].flatMap((id) => {
+    const row = after.observers.get(id);
+    const names = { fullName: nameOf(row), surname: String(row?.['surname']) };
+    if (showsSurname(names)) return [];
+    return `Observers: id "${tidy(id)}" would show as ${names.fullName} but have to type ${names.surname}. Check its surname.`;
   });
 }
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { LIST_SEPARATOR } from './cells';
 import { SHOWN } from './findings';
 import { RosterSource, rowsOf, SheetFault, SheetName, SheetRow, UNCALCULATED } from './sheet';
 
@@ -6,11 +7,14 @@ export type RowShape<Row> = v.GenericSchema<unknown, Row> & { readonly entries: 
 
 const OVERFLOW =
   'the row has more cells than the header; name each column, and put quotation marks around a list';
+const SPILT = 'is in a column with no name; put the whole list in one cell, or name the column';
 
 /** Checks each sheet's rows against a shape, and gathers the faults of all. */
 export class TableReader {
   readonly faults: string[] = [];
   faultCount = 0;
+  /** In lower case. It is filled once the rotations have been read. */
+  readonly rotationIds = new Set<string | undefined>();
 
   constructor(private readonly source: RosterSource) {}
 
@@ -31,8 +35,11 @@ export class TableReader {
     rows = this.rows(sheet, shape),
   ): Row[] {
     const firsts = new Map<string, { line: number; row: Row }>();
-    for (const { line, cells, overflows } of rows) {
+    for (const { line, cells, unnamed, overflows } of rows) {
+      // A note is ignored, but a list that runs on into the next column is no note.
+      const spilt = sheet !== 'rotations' && unnamed.find((value) => this.isList(value));
       if (overflows) this.report(sheet, line, OVERFLOW);
+      else if (spilt) this.report(sheet, line, `${quote(spilt)} ${SPILT}`);
       // Once the list is full, a row's first fault is enough for the count.
       const config = { abortPipeEarly: true, abortEarly: this.faultCount > SHOWN };
       const { success, output: row, issues } = v.safeParse(shape, cells, config);
@@ -49,6 +56,11 @@ export class TableReader {
       else firsts.set(row.id.toLowerCase(), { line, row });
     }
     return [...firsts.values()].map(({ row }) => row);
+  }
+
+  private isList(value: string): boolean {
+    const ids = value.toLowerCase().split(LIST_SEPARATOR);
+    return ids.every((id) => !id || this.rotationIds.has(id));
   }
 
   private report(sheet: SheetName, line: number | undefined, cause: string): void {

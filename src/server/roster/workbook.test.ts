@@ -30,6 +30,7 @@ const set = (sheet, address, value) => (book) =>
 const withFormat = (sheet, address, value, numFmt) => (book) =>
   Object.assign(book.getWorksheet(sheet).getCell(address), { value, style: { numFmt } });
 
+const COMMA_STYLE = '_(* #,##0.00_);_(* \\(#,##0.00\\);_(* "-"??_);_(@_)';
 const STRINGS = 'xl/sharedStrings.xml';
 const LEARNERS = 'xl/worksheets/sheet4.xml';
 const cellAs = (address, xml) => (sheet) =>
@@ -98,6 +99,21 @@ describe('a workbook reads like the CSV files', () => {
       'with notes to the right': (book) => {
         for (const address of ['F1', 'F3', 'G2', 'F9']) set('learners', address, 'Ask Jo')(book);
       },
+      'with notes that mention a rotation': (book) => {
+        set('learners', 'E2', 'May move to surg-1')(book);
+        set('rotations', 'H2', 'surg-1')(book);
+        set('observers', 'F1', 'Last year')(book);
+        set('observers', 'F2', 'surg-1')(book);
+      },
+      'with a count of 0 in Comma Style': withFormat('rotations', 'D5', 0, COMMA_STYLE),
+      'with a year after a word': withFormat('learners', 'C2', 3, '"Year "0'),
+      'with a flag of 1.00': withFormat('rotations', 'C2', 1, '0.00'),
+      'with a note in a format that nothing can read': withFormat('learners', 'F2', 4, 'STU0'),
+      'with a merge that reaches into empty rows': (book) => {
+        book.getWorksheet('learners').mergeCells('C4:C6');
+        book.getWorksheet('observers').mergeCells('E9:E10');
+        set('learners', 'F6', 'Ask Jo')(book);
+      },
       'with a header merged over two rows': (book) => {
         const sheet = book.getWorksheet('learners');
         sheet.spliceRows(2, 0, []);
@@ -117,13 +133,51 @@ describe('a workbook reads like the CSV files', () => {
   });
 
   test.each([
-    ['000000', '000456'],
-    ['"u"0000', 'u0456'],
-    ['"u"General', 'u456'],
-    ['@', '456'],
-  ])('the id 456 formatted as %s is %s', async (format, id) => {
-    const { learners } = await readEdited(withFormat('learners', 'A2', 456, format));
+    [456, '000000', '000456'],
+    [456, '"u"0000', 'u0456'],
+    [456, '"u"General', 'u456'],
+    [456, '@', '456'],
+    [456, '#,##0', '456'],
+    [456, '\\e0000000', 'e0000456'],
+    [456, '"CORE-"000', 'CORE-456'],
+    [456, '"STU_"0000', 'STU_0456'],
+    ['abc', '@"@school.edu"', 'abc@school.edu'],
+    [202700000123, 'General', '202700000123'],
+    [202700000123, '@', '202700000123'],
+  ])('the id %j formatted as %s is %s', async (value, format, id) => {
+    const { learners } = await readEdited(withFormat('learners', 'A2', value, format));
     expect(learners[0].id).toBe(id);
+  });
+
+  test.each([
+    [20271234, '#,##0', '"20,271,234" is formatted as an amount; format the column as Text'],
+    [20271234, '0.00', '"20271234.00" is formatted as an amount'],
+    [20271234, COMMA_STYLE, '"20,271,234.00" is formatted as an amount'],
+    [202700000123, '"u"General', '"u2.027E+11" is a long id that a spreadsheet rounded'],
+    [456, 'STU0000', '"#FORMAT!" is'],
+  ])('the id %j formatted as %s is refused', async (value, format, fault) => {
+    await expect(readEdited(withFormat('learners', 'A2', value, format))).rejects.toThrow(
+      `sheet learners, row 2: id ${fault}`,
+    );
+  });
+
+  test('a list that runs on into an unnamed column is refused', async () => {
+    const read = readEdited((book) => {
+      set('learners', 'D2', 'med-1')(book);
+      set('learners', 'E2', 'derm-1')(book);
+      set('observers', 'G3', 'Surg-1, derm-1')(book);
+    });
+    await expect(read).rejects.toThrow(
+      /^sheet observers, row 3: "Surg-1, derm-1" is in a column with no name.*\nsheet learners, row 2: "derm-1" is in/,
+    );
+  });
+
+  test('a merged year holds for each of its rows, whatever its format', async () => {
+    const { learners } = await readEdited((book) => {
+      withFormat('learners', 'C2', 5, '"Year "0')(book);
+      book.getWorksheet('learners').mergeCells('C2:C3');
+    });
+    expect(learners.map(({ programmeYear }) => programmeYear)).toEqual([5, 5, 3]);
   });
 
   test('a merged cell holds for each of its rows', async () => {
