@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import jwt from '@fastify/jwt';
 import Fastify from 'fastify';
-import { openDatabase } from '../../src/server/database/database';
+import { openDatabase } from '../../src/server/database/open';
 import { createService } from '../../src/server/http/service';
 import { csvFolder } from '../../src/server/roster/csv-folder';
 import { importRoster } from '../../src/server/roster/import-roster';
@@ -36,7 +36,7 @@ export async function startInProcess({ trustedProxies } = {}) {
   });
   const url = await http.listen({ host: '127.0.0.1', port: 0 });
   const sessions = new Sessions(database, () => now);
-  const sign = await signerFor(sessions.signingKey);
+  const sign = await signerFor(database.signingKey);
   return {
     database,
     http,

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { version } from '../../package.json';
-import { Database, describeDatabase, openDatabase } from './database/database';
+import type { Database } from './database/database';
+import { describeDatabase, openDatabase } from './database/open';
 import { createService } from './http/service';
 import { csvFolder } from './roster/csv-folder';
 import { importRoster } from './roster/import-roster';

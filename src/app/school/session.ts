@@ -54,10 +54,9 @@ export class Session {
     this.current.set(null);
   }
 
-  async signOut(): Promise<void> {
-    await this.storage.remove(KEY);
-    this.current.set(null);
+  signOut(): Promise<void> {
     this.refusal.set(false);
+    return this.end();
   }
 
   /** A late 401 for an earlier token says nothing about the present one. */

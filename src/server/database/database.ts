@@ -1,51 +1,26 @@
-import { closeSync, mkdirSync, openSync, statSync } from 'node:fs';
-import { dirname, resolve } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { UserError } from '../user-error';
-import { MIGRATIONS } from './migrations';
-import { reapplyRedactions } from './redactions';
-import { makeSigningKey, signingKeyOf } from './signing-key';
 
-export type Database = Sqlite.Database;
+/** A connection that prepares each of its statements once. */
+export class Database extends Sqlite {
+  private readonly statements = new Map<string, Sqlite.Statement>();
 
-/** An empty file does not count: other SQLite tools leave one wherever they are pointed. */
-const exists = (path: string): boolean => Boolean(statSync(path, { throwIfNoEntry: false })?.size);
-
-export function existingDatabase(path: string): string {
-  if (exists(path)) return path;
-  throw new UserError(`There is no database at ${resolve(path)}. Check DATA_DIR and --demo.`);
-}
-
-/** Call it before opening. A mistyped DATA_DIR shows as a database that is new. */
-export function describeDatabase(path: string): string {
-  return `${resolve(path)}${exists(path) ? '' : ' (new)'}`;
-}
-
-export function openDatabase(path: string): Database {
-  // The file holds feedback and the signing key, so only its owner may read it.
-  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
-  closeSync(openSync(path, 'a', 0o600));
-  const database = new Sqlite(path);
-  database.pragma('journal_mode = WAL');
-  // Under WAL the driver drops to NORMAL, which can lose an acknowledged record in a power cut.
-  database.pragma('synchronous = FULL');
-  migrate(database);
-  // Made at once, so that even a backup from before the first `serve` holds it.
-  if (!signingKeyOf(database)) makeSigningKey(database);
-  reapplyRedactions(database);
-  return database;
-}
-
-function migrate(database: Database): void {
-  const version = (): number => database.pragma('user_version', { simple: true }) as number;
-  if (version() > MIGRATIONS.length) {
-    throw new UserError(`${database.name} was written by a newer release. Upgrade to open it.`);
+  /** Kept with the database, so that one database's tokens and seals are worthless against another. */
+  get signingKey(): string {
+    return this.statement('SELECT secret FROM signingKey').pluck().get() as string;
   }
-  if (version() === MIGRATIONS.length) return;
-  database
-    .transaction(() => {
-      for (const migration of MIGRATIONS.slice(version())) database.exec(migration);
-      database.pragma(`user_version = ${MIGRATIONS.length}`);
-    })
-    .immediate();
+
+  rows<Row>(sql: string, ...parameters: unknown[]): Row[] {
+    return this.statement(sql).all(...parameters) as Row[];
+  }
+
+  /** Gives the number of rows that changed. */
+  run(sql: string, ...parameters: unknown[]): number {
+    return this.statement(sql).run(...parameters).changes;
+  }
+
+  private statement(sql: string): Sqlite.Statement {
+    const statement = this.statements.get(sql) ?? this.prepare(sql);
+    this.statements.set(sql, statement);
+    return statement;
+  }
 }

@@ -10,7 +10,7 @@ import { ObservationRecords } from '../observations/observation-records';
 import { csvFolder } from '../roster/csv-folder';
 import { importRoster } from '../roster/import-roster';
 import { readRoster } from '../roster/read-roster';
-import { openDatabase } from './database';
+import { openDatabase } from './open';
 
 const NAMES = 'You put Quixley and then Pemberton at ease.';
 

@@ -11,11 +11,10 @@ import {
 import * as v from 'valibot';
 import { Observation } from '../../rules';
 import { redactLike, REMOVED } from '../observations/removed-words';
-import { isSealed, sealOf } from '../observations/seal';
+import { isSealed, sealed } from '../observations/seal';
 import { UserError } from '../user-error';
 import type { Database } from './database';
-import { putBack } from './put-back';
-import { mayHaveUnsealedRedactions, signingKeyOf } from './signing-key';
+import { findObservations, storeObservation } from './observations';
 
 function fileOf(database: Database): string {
   return database.name.replace(/(\.sqlite)?$/, '-redactions.json');
@@ -34,16 +33,11 @@ function recordsIn(file: string): Observation[] {
 
 /** Call it before the commit, so that the next opening finishes what a crash interrupts. */
 export function writeRedactions(database: Database): void {
-  const key = signingKeyOf(database);
-  const query = database.prepare('SELECT document FROM observations WHERE instr(document, ?)');
-  const records = query
-    .pluck()
-    .all(REMOVED)
-    .map((json) => JSON.parse(json as string) as Observation);
-  const sealed = records.map((record) => ({ ...record, seal: sealOf(record, key) }));
+  const redacted = findObservations(database, 'instr(document, ?)', REMOVED);
+  const records = redacted.map((record) => sealed(record, database.signingKey));
   const draft = `${fileOf(database)}.part`;
   rmSync(draft, { force: true });
-  writeFileSync(draft, JSON.stringify(sealed), { flag: 'wx', mode: 0o600, flush: true });
+  writeFileSync(draft, JSON.stringify(records), { flag: 'wx', mode: 0o600, flush: true });
   // Under sudo the file would be root's, and the service could not read it.
   if (process.getuid?.() === 0) lchownSync(draft, statSync(database.name).uid, -1);
   renameSync(draft, fileOf(database));
@@ -51,12 +45,15 @@ export function writeRedactions(database: Database): void {
 
 export function reapplyRedactions(database: Database): void {
   if (!existsSync(fileOf(database))) return;
-  const key = signingKeyOf(database);
+  // Release 1.2 wrote no seals. A database that was made since has an application id.
+  const isOld = !database.pragma('application_id', { simple: true });
   const isOwn = (record: Observation): boolean =>
-    record.seal ? isSealed(record, key) : mayHaveUnsealedRedactions(database);
-  // One that the database lacks goes in too, or its device could send the words again.
-  const reapply = (record: Observation): boolean =>
-    putBack(database, redactLike(storedObservation(database, record.id) ?? record, record));
+    record.seal ? isSealed(record, database.signingKey) : isOld;
+  const reapply = (record: Observation): boolean => {
+    // One that the database lacks goes in too, or its device could send the words again.
+    const [stored = record] = findObservations(database, 'id = lower(?)', record.id);
+    return storeObservation(database, redactLike(stored, record));
+  };
   // The write lock guards the file too.
   const reapplyAll = database.transaction(() =>
     recordsIn(fileOf(database)).filter(isOwn).map(reapply),
@@ -65,12 +62,6 @@ export function reapplyRedactions(database: Database): void {
     database.exec('VACUUM');
     emptyLog(database);
   }
-}
-
-export function storedObservation(database: Database, id: string): Observation | undefined {
-  const query = 'SELECT document FROM observations WHERE id = lower(?)';
-  const document = database.prepare<[string], string>(query).pluck().get(id);
-  return document ? (JSON.parse(document) as Observation) : undefined;
 }
 
 /** False if another connection still needs the write-ahead log. */

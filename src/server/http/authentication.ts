@@ -11,9 +11,13 @@ declare module 'fastify' {
 }
 
 /** Gives each request the session that its bearer token names, if there is one. */
-export async function authenticate(api: FastifyInstance, sessions: Sessions): Promise<void> {
+export async function authenticate(
+  api: FastifyInstance,
+  sessions: Sessions,
+  secret: string,
+): Promise<void> {
   await api.register(jwt, {
-    secret: sessions.signingKey,
+    secret,
     // The session's row holds the expiry, and it is judged there by the service's clock.
     verify: { algorithms: ['HS256'], ignoreExpiration: true },
   });

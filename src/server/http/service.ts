@@ -30,7 +30,7 @@ export async function createService(parts: ServiceParts): Promise<FastifyInstanc
   const { database, school, clock } = parts;
   const roster = new RosterQueries(database);
   const sessions = new Sessions(database, clock);
-  const broker = new SignInBroker(database, school, roster, sessions.signingKey, clock);
+  const broker = new SignInBroker(database, school, roster, clock);
   const records = new ObservationRecords(database, roster, clock);
   // A request that outlasts the closing can only fail on the closed database, which is no news.
   const log = { write: (line: string) => database.open && process.stderr.write(line) };
@@ -58,7 +58,7 @@ export async function createService(parts: ServiceParts): Promise<FastifyInstanc
       reply.header('cache-control', 'no-store');
       done();
     });
-    await authenticate(api, sessions);
+    await authenticate(api, sessions, database.signingKey);
     await limitRate(api);
     if (school instanceof DemoSchool) demoPage(api, roster);
     await api.register((signIn) => signInRoutes(signIn, broker, sessions));

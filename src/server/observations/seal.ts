@@ -9,8 +9,12 @@ const SEALED = [...Object.keys(Observation.entries), ...DOMAINS]
   .sort();
 
 /** The service's word that it accepted exactly this. Every backup holds the key. */
-export function sealOf(record: Observation, key: string): string {
+function sealOf(record: Observation, key: string): string {
   return createHmac('sha256', key).update(JSON.stringify(record, SEALED)).digest('base64url');
+}
+
+export function sealed(record: Observation, key: string): Observation {
+  return { ...record, seal: sealOf(record, key) };
 }
 
 export function isSealed(record: Observation, key: string): boolean {

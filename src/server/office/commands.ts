@@ -2,8 +2,8 @@ import { createWriteStream, existsSync, statSync } from 'node:fs';
 import { extname, resolve } from 'node:path';
 import { createInterface } from 'node:readline/promises';
 import { text } from 'node:stream/consumers';
-import Sqlite from 'better-sqlite3';
-import { describeDatabase, existingDatabase, openDatabase } from '../database/database';
+import { Database } from '../database/database';
+import { describeDatabase, existingDatabase, openDatabase } from '../database/open';
 import { reapplyRedactions } from '../database/redactions';
 import { describeChanges } from '../roster/changes';
 import { csvFolder } from '../roster/csv-folder';
@@ -46,13 +46,13 @@ export async function exportCommand(path: string, file?: string): Promise<void> 
 export async function backupCommand(path: string, file: string): Promise<void> {
   if (existsSync(file)) throw new UserError(`${file} exists. A backup never overwrites a file.`);
   // Opened without migrating, so that a backup before an upgrade still suits the old release.
-  const database = new Sqlite(existingDatabase(path));
+  const database = new Database(existingDatabase(path));
   try {
     reapplyRedactions(database);
   } catch (error) {
     console.error(`Warning: this backup may hold redacted words. ${(error as Error).message}`);
   }
-  await writeWhole(file, (draft) => database.prepare('VACUUM INTO ?').run(draft));
+  await writeWhole(file, (draft) => database.run('VACUUM INTO ?', draft));
   console.log(`Backed up ${resolve(path)} to ${resolve(file)}`);
 }
 

@@ -1,8 +1,8 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Observation } from '../../rules';
 import type { Database } from '../database/database';
-import { putBack } from '../database/put-back';
-import { emptyLog, storedObservation, writeRedactions } from '../database/redactions';
+import { findObservations, storeObservation } from '../database/observations';
+import { emptyLog, writeRedactions } from '../database/redactions';
 import { REMOVED, rewriteBoxes } from '../observations/removed-words';
 import { UserError } from '../user-error';
 import { splitterAt } from './phrase';
@@ -20,7 +20,7 @@ export function redact(database: Database, id: string, words: string): number {
     return parts.length > 1 ? parts.join(REMOVED) : text;
   };
   const rewrite = database.transaction(() => {
-    putBack(database, rewriteBoxes(observationWithId(database, id), withoutWords));
+    storeObservation(database, rewriteBoxes(observationWithId(database, id), withoutWords));
     writeRedactions(database);
   });
   rewrite.immediate();
@@ -28,7 +28,7 @@ export function redact(database: Database, id: string, words: string): number {
 }
 
 export function observationWithId(database: Database, id: string): Observation {
-  const record = storedObservation(database, id);
+  const [record] = findObservations(database, 'id = lower(?)', id);
   if (record) return record;
   throw new UserError(
     'No observation has that id. Copy it from an export. After a restore it may not be back yet: ask the learner to open the app, and try again.',

@@ -5,7 +5,7 @@ import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { signerFor } from '../../../e2e/support/in-process';
 import { observation, withoutRow } from '../../../e2e/support/samples';
 import { Service } from '../../../e2e/support/service';
-import { openDatabase } from '../database/database';
+import { openDatabase } from '../database/open';
 import { Sessions } from '../sign-in/sessions';
 
 let service;
@@ -44,7 +44,7 @@ describe('an accepted record comes back exactly as it was', () => {
     // The demo's page admits only the roster's learners, where a school's admits any account.
     const database = openDatabase(service.databasePath);
     const sessions = new Sessions(database, () => new Date());
-    const token = (await signerFor(sessions.signingKey))({ sid: sessions.begin('s1001').id });
+    const token = (await signerFor(database.signingKey))({ sid: sessions.begin('s1001').id });
     database.close();
     const maya = Object.assign(await service.as('s1002'), { token });
     expect((await maya.call('/observations', accepted)).status).toBe(201);

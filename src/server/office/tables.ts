@@ -1,5 +1,6 @@
 import { DOMAINS, Observation, progressOf } from '../../rules';
 import type { Database } from '../database/database';
+import { findObservations } from '../database/observations';
 import { RosterQueries } from '../roster/roster-queries';
 
 /** How the workbook shows each kind of column. Widths are in characters. */
@@ -37,10 +38,9 @@ export const PROGRESS: Table = {
   },
   *rowsIn(database) {
     const roster = new RosterQueries(database);
-    const query = database.prepare('SELECT document FROM observations WHERE learnerId = ?').pluck();
     for (const { id, displayName, programmeYear } of roster.learners()) {
       const learner = { learnerId: id, learnerName: displayName, programmeYear };
-      const history = query.all(id).map((json) => JSON.parse(json as string) as Observation);
+      const history = findObservations(database, 'learnerId = ?', id);
       for (const rotation of roster.rotationsOf(id)) {
         const progress = progressOf(rotation, history);
         yield { ...learner, ...rotation, rotationName: rotation.name, ...progress };

@@ -50,7 +50,6 @@ function replaceRows(
   const upsert = database.prepare(`
     INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map((name) => `@${name}`).join()})
     ON CONFLICT (id) DO UPDATE SET ${updates.join()}`);
-  const retire = database.prepare(`UPDATE ${table} SET retired = 1 WHERE id = ?`);
   const changes: TableChanges = { added: [], changed: [], retired: [] };
 
   for (const row of rows) {
@@ -63,7 +62,7 @@ function replaceRows(
   }
   for (const row of leftOver.values()) {
     if (row['retired']) continue;
-    retire.run(row.id);
+    database.run(`UPDATE ${table} SET retired = 1 WHERE id = ?`, row.id);
     changes.retired.push(row.id);
   }
   return changes;
@@ -76,7 +75,7 @@ function snapshotOf(database: Database): Snapshot {
 }
 
 function storedRows(database: Database, table: TableName): Map<string, StoredRow> {
-  const rows = database.prepare<[], StoredRow>(`SELECT * FROM ${table}`).all();
+  const rows = database.rows<StoredRow>(`SELECT * FROM ${table}`);
   return new Map(rows.map((row) => [row.id, row]));
 }
 

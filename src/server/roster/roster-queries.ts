@@ -1,4 +1,3 @@
-import type { Statement } from 'better-sqlite3';
 import type { EncounterType, Observer, Rotation, User } from '../../rules';
 import type { Database } from '../database/database';
 
@@ -6,45 +5,33 @@ type RotationRow = Omit<Rotation, 'isCore' | 'active'> & { isCore: number; activ
 type ObserverRow = Omit<Observer, 'rotationIds'> & { rotationIds: string };
 
 const LEARNERS = 'SELECT id, displayName, programmeYear FROM learners WHERE NOT retired';
+const ROTATIONS_OF_LEARNER = `
+  SELECT r.id, name, isCore, requiredCount, active, startDate, endDate
+  FROM learners l, json_each(l.rotationIds) assigned JOIN rotations r ON r.id = assigned.value
+  WHERE l.id = ? AND NOT l.retired
+  ORDER BY active DESC, isCore DESC, startDate, name`;
+const TYPES_OF_ROTATION = `
+  SELECT t.id, value AS rotationId, name, domain FROM encounterTypes t, json_each(rotationIds)
+  WHERE value = ? AND NOT retired ORDER BY name`;
 const OBSERVERS_OF_ROTATION = `
   SELECT id, fullName, surname, role, rotationIds
   FROM rotationObservers JOIN observers ON id = observerId WHERE rotationId = ?`;
 
 /** Reads the current roster. Nothing is cached, so an import takes effect at once. */
 export class RosterQueries {
-  private readonly allLearners: Statement<[], User>;
-  private readonly oneLearner: Statement<[string], User>;
-  private readonly rotations: Statement<[string], RotationRow>;
-  private readonly encounterTypes: Statement<[string], EncounterType>;
-  private readonly observers: Statement<[string], ObserverRow>;
-  private readonly oneObserver: Statement<[string, string], ObserverRow>;
-
-  constructor(database: Database) {
-    this.allLearners = database.prepare(`${LEARNERS} ORDER BY displayName`);
-    this.oneLearner = database.prepare(`${LEARNERS} AND id = ?`);
-    this.rotations = database.prepare(`
-      SELECT r.id, name, isCore, requiredCount, active, startDate, endDate
-      FROM learners l, json_each(l.rotationIds) assigned JOIN rotations r ON r.id = assigned.value
-      WHERE l.id = ? AND NOT l.retired
-      ORDER BY active DESC, isCore DESC, startDate, name`);
-    this.encounterTypes = database.prepare(`
-      SELECT t.id, value AS rotationId, name, domain FROM encounterTypes t, json_each(rotationIds)
-      WHERE value = ? AND NOT retired ORDER BY name`);
-    this.observers = database.prepare(OBSERVERS_OF_ROTATION);
-    this.oneObserver = database.prepare(`${OBSERVERS_OF_ROTATION} AND observerId = ?`);
-  }
+  constructor(private readonly database: Database) {}
 
   learners(): User[] {
-    return this.allLearners.all();
+    return this.database.rows(`${LEARNERS} ORDER BY displayName`);
   }
 
   learner(id: string): User | undefined {
-    return this.oneLearner.get(id);
+    return this.database.rows<User>(`${LEARNERS} AND id = ?`, id)[0];
   }
 
   rotationsOf(learnerId: string): Rotation[] {
-    return this.rotations
-      .all(learnerId)
+    return this.database
+      .rows<RotationRow>(ROTATIONS_OF_LEARNER, learnerId)
       .map((row) => ({ ...row, isCore: row.isCore === 1, active: row.active === 1 }));
   }
 
@@ -53,17 +40,18 @@ export class RosterQueries {
   }
 
   encounterTypesOf(rotationId: string): EncounterType[] {
-    return this.encounterTypes.all(rotationId);
+    return this.database.rows(TYPES_OF_ROTATION, rotationId);
   }
 
   observersOf(rotationId: string): Observer[] {
-    return this.observers
-      .all(rotationId)
+    return this.database
+      .rows<ObserverRow>(OBSERVERS_OF_ROTATION, rotationId)
       .map((row) => ({ ...row, rotationIds: JSON.parse(row.rotationIds) as string[] }))
       .sort((a, b) => a.surname.localeCompare(b.surname, 'en'));
   }
 
   observerName(rotationId: string, observerId: string): string | undefined {
-    return this.oneObserver.get(rotationId, observerId)?.fullName;
+    const query = `${OBSERVERS_OF_ROTATION} AND observerId = ?`;
+    return this.database.rows<ObserverRow>(query, rotationId, observerId)[0]?.fullName;
   }
 }

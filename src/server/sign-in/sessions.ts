@@ -1,7 +1,5 @@
-import type { Statement } from 'better-sqlite3';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
-import { signingKeyOf } from '../database/signing-key';
 import { randomSecret } from './secrets';
 
 export interface Session {
@@ -13,30 +11,25 @@ export interface Session {
 export const SESSION_SECONDS = 14 * 24 * 60 * 60;
 
 export class Sessions {
-  readonly signingKey: string;
-  private readonly current: Statement<[string, number], Session>;
-
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-  ) {
-    this.signingKey = signingKeyOf(database);
-    this.current = database.prepare('SELECT * FROM sessions WHERE id = ? AND expiresAt > ?');
-  }
+  ) {}
 
   begin(learnerId: string): Session {
     const now = this.clock().getTime();
     const session = { id: randomSecret(), learnerId, expiresAt: now + SESSION_SECONDS * 1000 };
-    this.database.prepare('DELETE FROM sessions WHERE expiresAt <= ?').run(now);
-    this.database.prepare('INSERT INTO sessions VALUES (@id, @learnerId, @expiresAt)').run(session);
+    this.database.run('DELETE FROM sessions WHERE expiresAt <= ?', now);
+    this.database.run('INSERT INTO sessions VALUES (@id, @learnerId, @expiresAt)', session);
     return session;
   }
 
   find(id: string): Session | null {
-    return this.current.get(id, this.clock().getTime()) ?? null;
+    const query = 'SELECT * FROM sessions WHERE id = ? AND expiresAt > ?';
+    return this.database.rows<Session>(query, id, this.clock().getTime())[0] ?? null;
   }
 
   end(id: string): void {
-    this.database.prepare('DELETE FROM sessions WHERE id = ?').run(id);
+    this.database.run('DELETE FROM sessions WHERE id = ?', id);
   }
 }

@@ -33,10 +33,9 @@ export class SignInBroker {
   private readonly codes: Tickets<{ learnerId: string; challenge: string }>;
 
   constructor(
-    database: Database,
+    private readonly database: Database,
     private readonly school: SchoolSignIn,
     private readonly roster: RosterQueries,
-    private readonly secret: string,
     clock: Clock,
   ) {
     this.attempts = new Tickets(database, clock, 'request', ATTEMPT_LIFETIME_MS);
@@ -74,7 +73,7 @@ export class SignInBroker {
 
   /** Derived, because Back can bring a second answer long after the attempt was taken. */
   private legOf(state: string): SchoolLeg {
-    return { state, verifier: challengeFor(`${state} ${this.secret}`) };
+    return { state, verifier: challengeFor(`${state} ${this.database.signingKey}`) };
   }
 }
 

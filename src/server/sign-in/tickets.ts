@@ -12,19 +12,23 @@ export class Tickets<Content> {
 
   keep(id: string, content: Content): void {
     const now = this.clock().getTime();
-    this.database.prepare('DELETE FROM tickets WHERE expiresAt <= ?').run(now);
-    this.database
-      .prepare('INSERT INTO tickets VALUES (?, ?, ?, ?)')
-      .run(this.kind, id, JSON.stringify(content), now + this.lifetimeMs);
+    this.database.run('DELETE FROM tickets WHERE expiresAt <= ?', now);
+    this.database.run(
+      'INSERT INTO tickets VALUES (?, ?, ?, ?)',
+      this.kind,
+      id,
+      JSON.stringify(content),
+      now + this.lifetimeMs,
+    );
   }
 
   take(id: string): Content | null {
-    const content = this.database
-      .prepare<[string, string, number], string>(
-        'DELETE FROM tickets WHERE kind = ? AND id = ? AND expiresAt > ? RETURNING content',
-      )
-      .pluck()
-      .get(this.kind, id, this.clock().getTime());
-    return content === undefined ? null : (JSON.parse(content) as Content);
+    const [ticket] = this.database.rows<{ content: string }>(
+      'DELETE FROM tickets WHERE kind = ? AND id = ? AND expiresAt > ? RETURNING content',
+      this.kind,
+      id,
+      this.clock().getTime(),
+    );
+    return ticket ? (JSON.parse(ticket.content) as Content) : null;
   }
 }

@@ -8,7 +8,7 @@ import { describeChanges } from '../roster/changes';
 import { importRoster } from '../roster/import-roster';
 import { readRoster } from '../roster/read-roster';
 import { RosterQueries } from '../roster/roster-queries';
-import { openDatabase } from './database';
+import { openDatabase } from './open';
 import { MIGRATIONS } from './migrations';
 
 const scratch = new Scratch();
