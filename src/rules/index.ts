@@ -7,4 +7,5 @@ export * from './progress';
 export * from './refusals';
 export * from './roster';
 export * from './status';
+export * from './surname';
 export * from './text-limits';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { nameSearch } from './name-search';
-import { surnameMatches } from './names';
+import { surnameMatches } from './surname';
 
 describe('the surname confirmation', () => {
   test.each([

@@ -1,7 +1,3 @@
-import type { Observer } from './roster';
-
-type Names = Pick<Observer, 'surname' | 'fullName'>;
-
 /** Letters that Unicode does not split into a base and an accent, after what is typed for them. */
 const PLAIN_SPELLINGS = spellingTable(`
   ae:æ oe:œ ss:ß th:þ b:ɓ d:đðɖɗ e:əǝɛ f:ƒ g:ǥ h:ħ i:ıɨ k:ƙ l:ł n:ŋɲ o:øɔ t:ŧ u:ʉ y:ƴ σ:ς
@@ -12,13 +8,9 @@ const SPELLED_OUT = spellingTable('ae:ä oe:öø ue:ü aa:å dj:đ a:ə');
 /** What goes before or after a clinician's name, folded. */
 const TITLES =
   /^(dra?|dre|doctor|doc|prof|professor|assoc|aprof|mr|mrs|ms|miss|mx|sir|dame|sister|nurse|med|md|do|phd|mph|mbbs|mbchb|rn|np|pa|f(rc|ac)[a-z]{1,3}|mrc[a-z]{1,3})$/;
-const GENERATIONS = /^(jr|jnr|junior|sr|snr|senior|ii|iii|iv)$/;
+export const GENERATIONS = /^(jr|jnr|junior|sr|snr|senior|ii|iii|iv)$/;
 /** "A", "a.n." or "J-P". */
-const DOTTED_INITIALS = /^(\p{LC}([.\p{Pd}]+|$))+$/u;
-/** "JP". In lower case, it could be somebody's name. */
-const BARE_INITIALS = /^\p{Lu}{2,3}\.?$/u;
-/** Keeps a pasted paragraph from being searched for a surname. */
-const MOST_WORDS = 20;
+export const DOTTED_INITIALS = /^(\p{LC}([.\p{Pd}]+|$))+$/u;
 
 /** In these scripts marks are optional. In others, such as Devanagari or kana, they spell the name. */
 const ACCENTED_LETTER = /([\p{sc=Latn}\p{sc=Grek}\p{sc=Cyrl}\p{sc=Arab}\p{sc=Hebr}])\p{M}+/gu;
@@ -60,38 +52,6 @@ export function isTitle(word: string): boolean {
   return TITLES.test(bare) || GENERATIONS.test(bare);
 }
 
-/** The whole surname must be there. Titles, own initials and own names may stand around it. */
-export function surnameMatches({ surname, fullName }: Names, typed: string): boolean {
-  const words = wordsOf(typed);
-  if (words.length > MOST_WORDS) return false;
-
-  const isOwn = (word: string): boolean => isAmong(word, wordsOf(fullName));
-  // Brackets hold what tells namesakes apart, such as a ward.
-  const ownInitials = partsOf(fullName.replace(/\(.*\)/, ''))
-    .filter((name) => !isAmong(name, partsOf(surname)))
-    .map(initialOf);
-  const startsLikeOwn = (word: string): boolean => ownInitials.includes(initialOf(word));
-  // Among other capitals, ANN may be a name, so each of its letters must fit.
-  const isInitials = (word: string): boolean =>
-    DOTTED_INITIALS.test(word) ||
-    (BARE_INITIALS.test(word) &&
-      (/\p{Ll}/u.test(typed) || [...foldName(word)].every(startsLikeOwn)));
-
-  return wordsBeside([surname, withoutGeneration(surname), fullName], words).some((others) => {
-    const names = others.filter((word) => !isTitle(word));
-    return names.every(
-      (word, index) => isOwn(word) || (isInitials(word) && (index > 0 || startsLikeOwn(word))),
-    );
-  });
-}
-
-/** An observer who copies their surname from the name on the form must not be turned away. */
-export function showsSurname({ surname, fullName }: Names): boolean {
-  // Chinese, Japanese and Korean put no space after it.
-  if (!/\p{LC}/u.test(surname)) return foldName(fullName).includes(foldName(surname));
-  return wordsBeside([surname, withoutGeneration(surname)], wordsOf(fullName)).length > 0;
-}
-
 /** A corrected or married name keeps a word of the old one, other than a title or an initial. */
 export function couldBeOnePerson(name: string, otherName: string): boolean {
   const tellingParts = (whole: string): string[] => [
@@ -101,34 +61,12 @@ export function couldBeOnePerson(name: string, otherName: string): boolean {
   return tellingParts(name).some((part) => isAmong(part, tellingParts(otherName)));
 }
 
-/** For each run of words that spells one of the names, the words that are left. */
-function wordsBeside(names: string[], words: string[]): string[][] {
-  const found = [];
-  for (let start = 0; start < words.length; start++) {
-    for (let end = start + 1; end <= words.length; end++) {
-      const run = words.slice(start, end).join('');
-      if (isAmong(run, names)) found.push([...words.slice(0, start), ...words.slice(end)]);
-    }
-  }
-  return found;
-}
-
 /** Without titles, and with each half of a double name on its own. */
-function partsOf(name: string): string[] {
+export function partsOf(name: string): string[] {
   return wordsOf(name.replace(/\p{Pd}/gu, ' ')).filter((word) => !isTitle(word));
 }
 
-function initialOf(word: string): string {
-  return foldName(word).charAt(0);
-}
-
-function isAmong(name: string, names: string[]): boolean {
+export function isAmong(name: string, names: string[]): boolean {
   const spellings = names.flatMap(spellingsOf);
   return spellingsOf(name).some((spelling) => spellings.includes(spelling));
-}
-
-/** "Hale Jr." is Hale, but Mr Senior keeps his name. */
-function withoutGeneration(surname: string): string {
-  const [first, ...rest] = wordsOf(surname);
-  return [first, ...rest.filter((word) => !GENERATIONS.test(foldName(word)))].join(' ');
 }

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { surnameMatches } from './names';
 import type { Copy, DeviceRecord, Feedback, Observation, Plan, Summary } from './observation';
 import { LOST } from './refusals';
 import type { EncounterType, Observer, Rotation } from './roster';
+import { surnameMatches } from './surname';
 import { ActionPlan, CompleteFeedback } from './text-limits';
 
 /**

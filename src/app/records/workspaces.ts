@@ -4,14 +4,12 @@ import { networkChanges } from '../device/network';
 import { askToKeepStorage, DEVICE_STORAGE } from '../device/preferences';
 import { screenPainted } from '../device/screen-painted';
 import { resumes } from '../device/shell';
-import { injectSchoolApi } from '../school/inject-school-api';
 import { Account, Session } from '../school/session';
 import { Workspace } from './workspace';
 
 /** Keeps one workspace open for whoever is signed in. */
 @Injectable({ providedIn: 'root' })
 export class Workspaces {
-  private readonly apiFor = injectSchoolApi();
   private readonly storage = inject(DEVICE_STORAGE);
   private readonly session = inject(Session);
   private readonly latest = signal<{ account: Account; workspace: Workspace } | null>(null);
@@ -38,7 +36,11 @@ export class Workspaces {
 
   private async openFor(account: Account): Promise<void> {
     const { token, user } = account;
-    const workspace = new Workspace(user, this.apiFor(token), this.storage.ofLearner(user.id));
+    const workspace = new Workspace(
+      user,
+      this.session.apiFor(token),
+      this.storage.ofLearner(user.id),
+    );
     await workspace.open();
     this.latest.set({ account, workspace });
 

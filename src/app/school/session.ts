@@ -1,8 +1,11 @@
+import { HttpClient } from '@angular/common/http';
 import { inject, Injectable, signal } from '@angular/core';
 import { JwtHelperService } from '@auth0/angular-jwt';
 import * as v from 'valibot';
 import { User } from '../../rules/roster';
 import { DEVICE_STORAGE } from '../device/preferences';
+import { SERVICE_URL } from '../device/shell';
+import { SchoolApi } from './school-api';
 
 export interface Account {
   readonly token: string;
@@ -16,6 +19,7 @@ const Claims = v.object({ ...v.omit(User, ['id']).entries, sub: v.string() });
 @Injectable({ providedIn: 'root' })
 export class Session {
   private readonly storage = inject(DEVICE_STORAGE);
+  private readonly http = inject(HttpClient);
   private readonly jwt = inject(JwtHelperService);
   private readonly current = signal<Account | null>(null);
   private readonly refusal = signal(false);
@@ -59,9 +63,11 @@ export class Session {
     return this.end();
   }
 
-  /** A late 401 for an earlier token says nothing about the present one. */
-  noteRefusal(token: string): void {
-    if (token === this.current()?.token) this.refusal.set(true);
+  apiFor(token: string): SchoolApi {
+    return new SchoolApi(this.http, SERVICE_URL, token, () => {
+      // A late 401 for an earlier token says nothing about the present one.
+      if (token === this.current()?.token) this.refusal.set(true);
+    });
   }
 
   /** By the device's clock, which may be wrong: good for a hint, never for ending a session. */

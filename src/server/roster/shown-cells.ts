@@ -35,6 +35,8 @@ function textOf(value: CellValue, cell?: Cell): string {
   // A spreadsheet keeps fifteen digits, so a longer id has been rounded and must show it.
   if (typeof value === 'number' && value >= 1e15) return value.toExponential();
   const pattern = cell?.style?.numFmt ?? 'General';
-  if (value === '' || PLAIN_FORMAT.test(pattern)) return tidy(String(value));
+  // A format acts on text only where it has an @.
+  const applies = typeof value === 'number' || (value && pattern.includes('@'));
+  if (!applies || PLAIN_FORMAT.test(pattern)) return tidy(String(value));
   return tidy(format(pattern, value, { throws: false, invalid: '#FORMAT!' }));
 }

@@ -107,6 +107,7 @@ describe('a workbook reads like the CSV files', () => {
       },
       'with a count of 0 in Comma Style': withFormat('rotations', 'D5', 0, COMMA_STYLE),
       'with a year after a word': withFormat('learners', 'C2', 3, '"Year "0'),
+      'with a true cell in a format of its own': withFormat('rotations', 'C2', true, 'BOOLEAN'),
       'with a flag of 1.00': withFormat('rotations', 'C2', 1, '0.00'),
       'with a note in a format that nothing can read': withFormat('learners', 'F2', 4, 'STU0'),
       'with a merge that reaches into empty rows': (book) => {
