@@ -108,23 +108,41 @@ for (const model of ['Pixel 7', 'iPhone 13']) {
   test.describe(`under the user agent of the ${model}`, () => {
     test.use({ userAgent: devices[model].userAgent });
 
-    test('the main job is done by touch and typing', async ({ phone, page, service }) => {
-      const type = async (name, text) => {
-        await phone.field(name).tap();
-        await page.keyboard.type(text);
+    test('the main job is done, with each field and fault in view', async ({
+      phone,
+      page,
+      service,
+    }) => {
+      const shows = async (part) => {
         await phone.keyboardSettles();
+        await expect(part).toBeInViewport({ ratio: 0.99 });
         if (model !== 'iPhone 13') return;
         // Its keyboard covers the page, so the field has to move clear.
-        const { y, height } = await phone.field(name).boundingBox();
+        const { y, height } = await part.boundingBox();
         expect(y + height).toBeLessThan(page.viewportSize().height - IPHONE_KEYBOARD_PX);
+      };
+      const type = async (name, text) => {
+        await phone.press(phone.field(name));
+        await page.keyboard.type(text);
+        await shows(phone.field(name));
+      };
+      const isTurnedBack = async (button, fault) => {
+        await phone.tap(button);
+        await expect(page.locator('.faulty:focus-within')).toBeVisible();
+        await shows(phone.text(fault));
+        await shows(page.locator('.faulty:focus-within'));
       };
       await phone.signIn();
       await phone.handOver();
       await type('What went well', WENT_WELL);
-      await type('What to improve', TO_IMPROVE);
+      await phone.tap('Comments by domain (optional)');
       await phone.tickTheBox();
+      await isTurnedBack('Hand back to learner', 'Write at least 20 characters');
+      await type('What to improve', TO_IMPROVE);
+      await isTurnedBack('Hand back to learner', 'Type your surname');
       await type('Your surname', 'Okafor');
       await phone.handBack();
+      await isTurnedBack('Submit', 'Write at least 20 characters');
       await type('Action plan', PLAN);
       await phone.tap('Submit');
       await phone.done();

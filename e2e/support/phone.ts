@@ -18,7 +18,8 @@ export class Phone {
   }
 
   field(name) {
-    return this.page.getByRole('textbox', { name, exact: true });
+    const boxes = this.page.getByRole('textbox', { name, exact: true });
+    return boxes.and(this.page.locator(':not(.cloned-input)'));
   }
 
   text(text) {

@@ -2,7 +2,8 @@ import { expect } from '@playwright/test';
 import { observation, PLAN } from './samples';
 import { API, answer, SUBMIT } from './ward-wifi';
 
-const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh';
+const LONG_SURNAME = 'Wolfeschlegelsteinhausen-Featherstonehaugh';
+const LONG_NAME = `Maximiliana ${LONG_SURNAME}`;
 const LONG_FEEDBACK = 'You let the patient finish, and checked what she understood. '
   .repeat(40)
   .slice(0, 2000);
@@ -10,7 +11,7 @@ const LONG_FEEDBACK = 'You let the patient finish, and checked what she understo
 /** Visits every screen in each of its states, and calls `look` with the state's name. */
 export async function tour({ phone, service, wifi }, look, startAt = '/') {
   await service.importRoster({
-    'observers.csv': (text) => `${text}obs-09,${LONG_NAME},Featherstonehaugh,faculty,med-1\n`,
+    'observers.csv': (text) => `${text}obs-09,${LONG_NAME},${LONG_SURNAME},faculty,med-1\n`,
     'rotations.csv': (text) => text.replace('Paediatrics,true,3', 'Paediatrics,true,2'),
   });
   const { page } = phone;

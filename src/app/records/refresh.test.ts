@@ -53,9 +53,9 @@ test("a closed rotation's lists are kept for a Draft, even one begun during the 
   const closed = { ...ENCOUNTER.rotation, ...dates, isCore: true, active: false };
   const amara = { ...ENCOUNTER.observer, role: 'faculty', rotationIds: ['med-1'] };
   const bodies = { '/me/rotations': [closed], '/rotations/med-1/observers': [amara] };
-  let meanwhile;
+  let meanwhile = () => undefined;
   const app = await launch(async ({ url }) => {
-    await meanwhile?.();
+    await meanwhile();
     return url in bodies ? { status: 200, body: bodies[url] } : emptyRead({ url });
   });
   expect(app.rotations()).toMatchObject([{ observers: [] }]);

@@ -34,7 +34,7 @@ export class SignOutButton {
   private warning(): string {
     const loss = this.certainLoss();
     if (this.session.refused()) {
-      return `Your session has ended. Stay, and sign in again first, or feedback may be lost. ${loss}`;
+      return `Your session has ended, so stay and sign in again first. Otherwise feedback may be lost. ${loss}`;
     }
     if (loss) return loss;
     if (this.workspace.trouble()) {

@@ -30,9 +30,10 @@ export function injectFaultFocus(): () => void {
   const focus = (): void => {
     const field = page.querySelector<HTMLElement>('.faulty');
     if (!field) return;
-    controlOf(field).focus({ preventScroll: true });
     // The fault is written below its field, which may be taller than the screen.
     field.nextElementSibling?.scrollIntoView({ block: 'center' });
+    // Only now, since on an iPhone Ionic scrolls on from where the field is as it takes the focus.
+    controlOf(field).focus({ preventScroll: true });
   };
   // A field that has just unfolded cannot take the focus until Ionic shows it, a frame later.
   return () => void afterNextRender(() => requestAnimationFrame(focus), { injector });

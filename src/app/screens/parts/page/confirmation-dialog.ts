@@ -7,6 +7,7 @@ import { Confirmation } from './confirmation';
     @let asked = confirmation.question();
     <h2 id="question">{{ asked?.header }}</h2>
     <p id="stakes" aria-live="polite">{{ asked?.message }}</p>
+    <!-- eslint-disable-next-line @angular-eslint/template/no-autofocus -- Or a message that scrolls takes it. -->
     <button class="safe" autofocus (click)="confirmation.answer(false)">
       {{ asked?.decline }}
     </button>
