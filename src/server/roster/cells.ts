@@ -10,7 +10,7 @@ const MAX_TEXT_LENGTH = 200;
 const YES = ['true', 'yes', 'y', 't', '1', 'wahr'];
 const NO = ['false', 'no', 'n', 'f', '0', 'falsch'];
 export const LIST_SEPARATOR = /[\s,;]+/;
-const ROUNDED = /\dE\+\d\d/i;
+const ROUNDED = /\dE\+\d/i;
 /** 20,271,234, 20.271.234 or 20271234.00. A code such as 1.0 or 2.100 is left alone. */
 const AMOUNT = /^\P{L}*(\d,\d{3}|([. ]\d{3}){2}|[.,]00+|\d{4}\.0)$/u;
 const FORMULA_ERROR = /^#(N\/A|NV|[\p{Lu}/0]+[!?])$/u;

@@ -90,9 +90,8 @@ export function* rowsOf(
   // Excel pads the header with empty cells to the width of the longest row.
   const width = allowsNotes ? Infinity : header.values.findLastIndex(Boolean) + 1;
   let isEmpty = true;
-  for (const { number, values, own = values, stored = [] } of lines.slice(
-    lines.indexOf(header) + 1,
-  )) {
+  for (const line of lines.slice(lines.indexOf(header) + 1)) {
+    const { number, values, own = values, stored = [] } = line;
     const cells: Record<string, string> = {};
     for (const [column, at] of positions) {
       const isNumber = typeof stored[at] === 'number' && UNFORMATTED_COLUMNS.includes(column);
