@@ -136,20 +136,32 @@ test('no try is spent until the rest is complete, and each error comes into view
   await showsOnly('Surname does not match');
 });
 
-test('after three misses, the named observer can go on by either way', async ({ phone, page }) => {
-  await missThreeTimes(phone);
-  await page.getByRole('searchbox').fill('Okafor');
-  await phone.pickObserver('Amara Okafor');
-  await phone.tap('Continue with this observer');
-  await missThreeTimes(phone);
-  await phone.tap('I am Amara Okafor');
-  await expect(phone.field('What went well')).toHaveValue(WENT_WELL);
-  await phone.writeFeedback({ surname: 'Okafo' });
-  await phone.tap('Hand back to learner');
-  await phone.sees('2 tries left');
-  await phone.write('Your surname', 'Okafor');
-  await phone.handBack();
-});
+const DEAD_ENDS = {
+  'one observer': { 'observers.csv': (text) => text.replace(/(?<!Okafor,faculty,)med-1/g, '') },
+  'no longer active': { 'rotations.csv': (text) => text.replace('5,true', '5,false') },
+};
+for (const [name, edits] of Object.entries(DEAD_ENDS)) {
+  test(`after three misses on a rotation with ${name}, the author can go on by either way`, async ({
+    phone,
+    page,
+    service,
+  }) => {
+    await service.importRoster(edits);
+    await page.reload();
+    await missThreeTimes(phone);
+    await page.getByRole('searchbox').fill('Okafor');
+    await phone.pickObserver('Amara Okafor');
+    await phone.tap('Continue with this observer');
+    await missThreeTimes(phone);
+    await phone.tap('I am Amara Okafor');
+    await expect(phone.field('What went well')).toHaveValue(WENT_WELL);
+    await phone.writeFeedback({ surname: 'Okafo' });
+    await phone.tap('Hand back to learner');
+    await phone.sees('2 tries left');
+    await phone.write('Your surname', 'Okafor');
+    await phone.handBack();
+  });
+}
 
 test('a surname that the office corrects applies to a Draft', async ({ phone, service }) => {
   await phone.cancelObserverMode();
