@@ -40,6 +40,7 @@ export function surnameMatches({ surname, fullName }: Names, typed: string): boo
 
 /** An observer who copies their surname from the name on the form must not be turned away. */
 export function showsSurname({ surname, fullName }: Names): boolean {
+  // The usual case, which spares a large import the search below.
   if (fullName.endsWith(` ${surname}`)) return true;
   // Chinese, Japanese and Korean put no space after it.
   if (!/\p{LC}/u.test(surname)) return foldName(fullName).includes(foldName(surname));

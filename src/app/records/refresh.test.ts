@@ -48,18 +48,28 @@ test.each([
   expect((await launch(() => reply)).trouble()).toBe(trouble);
 });
 
-test("a closed rotation's lists are kept for a Draft, even one begun during the refresh", async () => {
-  const dates = { startDate: '2027-01-04', endDate: '2027-02-26' };
-  const closed = { ...ENCOUNTER.rotation, ...dates, isCore: true, active: false };
-  const amara = { ...ENCOUNTER.observer, role: 'faculty', rotationIds: ['med-1'] };
-  const bodies = { '/me/rotations': [closed], '/rotations/med-1/observers': [amara] };
-  let meanwhile = () => undefined;
-  const app = await launch(async ({ url }) => {
-    await meanwhile();
-    return url in bodies ? { status: 200, body: bodies[url] } : emptyRead({ url });
-  });
-  expect(app.rotations()).toMatchObject([{ observers: [] }]);
-  meanwhile = () => app.add(startDraft('draft', 's1001', ENCOUNTER, new Date()));
-  await app.refresh();
-  expect(app.rotations()).toMatchObject([{ observers: [amara] }]);
-});
+test.each([
+  ['closed', false, 2],
+  ['open', true, 1],
+])(
+  'a Draft begun during the refresh has its lists when its rotation is %s',
+  async (_name, active, roundCount) => {
+    const dates = { startDate: '2027-01-04', endDate: '2027-02-26' };
+    const rotation = { ...ENCOUNTER.rotation, ...dates, isCore: true, active };
+    const amara = { ...ENCOUNTER.observer, role: 'faculty', rotationIds: ['med-1'] };
+    const bodies = { '/me/rotations': [rotation], '/rotations/med-1/observers': [amara] };
+    const asked = [];
+    let meanwhile = () => undefined;
+    const app = await launch(async ({ url }) => {
+      asked.push(url);
+      await meanwhile();
+      return url in bodies ? { status: 200, body: bodies[url] } : emptyRead({ url });
+    });
+    expect(app.rotations()).toMatchObject([{ observers: active ? [amara] : [] }]);
+    asked.length = 0;
+    meanwhile = () => app.add(startDraft('draft', 's1001', ENCOUNTER, new Date()));
+    await app.refresh();
+    expect(app.rotations()).toMatchObject([{ observers: [amara] }]);
+    expect(asked.filter((url) => url === '/me/rotations')).toHaveLength(roundCount);
+  },
+);

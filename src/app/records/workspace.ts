@@ -130,7 +130,8 @@ export class Workspace {
     const withDrafts = this.drafts().map(({ rotationId }) => rotationId);
     const offers = await this.api.rotations(withDrafts, signal);
     // A Draft that was begun meanwhile may be on a rotation that has just closed.
-    if (this.drafts().some(({ rotationId }) => !withDrafts.includes(rotationId))) {
+    const withoutLists = offers.filter(({ id, active }) => !active && !withDrafts.includes(id));
+    if (this.drafts().some(({ rotationId }) => withoutLists.some(({ id }) => id === rotationId))) {
       return this.reloadOffers(signal);
     }
     await this.offers.replace(offers);
