@@ -39,6 +39,7 @@ for (const [sample, count] of [
   ['device-1.json', '1 / 5'],
   ['device-1-release-1.1.json', '2 / 5'],
   ['device-1-release-1.2.json', '2 / 5'],
+  ['device-1-release-1.3.json', '2 / 5'],
 ]) {
   test(`${sample} opens whole with no network`, async ({ phone, wifi }) => {
     wifi.on(API, drop);
