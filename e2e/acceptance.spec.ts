@@ -128,7 +128,7 @@ test('9. A deleted Draft disappears and the count stays', async ({ phone }) => {
   await phone.cancelObserverMode();
   await phone.openRecord('Draft');
   await phone.tap('Delete');
-  await phone.answer('Delete');
+  await phone.acceptLoss('Delete');
   await phone.isOn('My observations');
   await phone.sees('No observations yet');
   await phone.tap('Back');

@@ -99,7 +99,7 @@ for (const [mode, userAgent] of Object.entries(MODES)) {
         for (const selector of ['h1', 'p, h2, h3, strong, .row, .tag', 'ion-button, main button']) {
           expect.soft(await spilledText(page, selector), state).toEqual([]);
         }
-        for (const part of await page.locator('dialog[open] > :is(h2, button)').all()) {
+        for (const part of await page.locator('dialog[open] > :is(h2, label, button)').all()) {
           await expect.soft(part, state).toBeInViewport({ ratio: 0.99 });
         }
       });

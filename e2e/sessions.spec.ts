@@ -98,7 +98,7 @@ test('signing out offline warns of all that would be lost', async ({ phone }) =>
   expect(await phone.storedRecords()).toHaveLength(2);
 
   await phone.tap('Sign out');
-  await phone.answer('Sign out');
+  await phone.acceptLoss('Sign out');
   await phone.sees('Sign in with school account');
   expect(await phone.stored()).toEqual({});
 });
@@ -153,7 +153,7 @@ test('the warning opens at once while the network hangs, and promises nothing', 
   await phone.answer('Stay signed in');
   await phone.openRecord('Feedback given');
   await phone.tap('Delete');
-  await phone.answer('Delete');
+  await phone.acceptLoss('Delete');
   await phone.isOn('My observations');
   await phone.tap('Back');
   await phone.isOn('Your progress');
@@ -172,6 +172,8 @@ test('after a restore has ended the session, Sign out says to sign in again firs
   await phone.tap('Sign out');
   await expect(phone.dialog).toContainText(/Your session has ended.*sign in again first/);
   await expect(phone.dialog).not.toContainText('Nothing');
+  await expect(phone.lossBox).not.toBeChecked();
+  await expect(phone.dialog.getByRole('button', { name: 'Sign out' })).toBeDisabled();
   await phone.answer('Stay signed in');
   await phone.signIn();
   await expect.poll(() => service.exported()).toMatchObject([{ wentWell: WENT_WELL }]);

@@ -38,6 +38,10 @@ export class Phone {
     return this.page.getByRole('alertdialog');
   }
 
+  get lossBox() {
+    return this.dialog.getByRole('checkbox', { name: 'I accept the loss' });
+  }
+
   /** On iOS, Ionic shows a copy of a focused field while it scrolls it clear of the keyboard. */
   async keyboardSettles() {
     if ((await this.page.locator('html.plt-ios .box:focus-within, .cloned-input').count()) === 0)
@@ -83,6 +87,11 @@ export class Phone {
     await expect(this.dialog.getByRole('button', { name, exact: true })).toBeHidden();
   }
 
+  async acceptLoss(name) {
+    await this.press(this.lossBox);
+    await this.answer(name);
+  }
+
   async sees(text) {
     await expect(this.text(text).first()).toBeVisible();
   }
@@ -112,6 +121,16 @@ export class Phone {
   async anotherTab(path = '/') {
     const tab = new Phone(await this.page.context().newPage(), this.url);
     await tab.launch(path);
+    return tab;
+  }
+
+  /** A tab that the browser has frozen hears nothing of the others' writes. */
+  async frozenTab() {
+    const tab = await this.anotherTab('/icon.svg');
+    await tab.page.addInitScript(() =>
+      addEventListener('storage', (event) => event.stopImmediatePropagation()),
+    );
+    await tab.launch();
     return tab;
   }
 
@@ -185,6 +204,18 @@ export class Phone {
     await this.getObserved(details);
     await this.submitPlan();
     await this.done();
+  }
+
+  /** Gives the titles that were in view before the finger lifted. */
+  async swipeFromEdge() {
+    const { mouse } = this.page;
+    await mouse.move(5, 300);
+    await mouse.down();
+    await mouse.move(340, 300, { steps: 20 });
+    await this.page.waitForTimeout(200);
+    const titles = await this.page.locator('h1').filter({ visible: true }).allTextContents();
+    await mouse.up();
+    return titles;
   }
 
   async openList() {

@@ -86,6 +86,11 @@ export class Workspace {
     if (!this.subscriptions.closed) await Promise.all([this.outbox.flush(), this.reload.start()]);
   }
 
+  /** A tab that was frozen may not have heard of other tabs' writes. */
+  rereadRecords(): Promise<void> {
+    return this.store.load();
+  }
+
   record(id: string): DeviceRecord | undefined {
     return this.store.get(id);
   }

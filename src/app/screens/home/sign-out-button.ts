@@ -20,15 +20,29 @@ export class SignOutButton {
   protected async signOut(): Promise<void> {
     if (this.session.signingOut()) return;
     this.session.signingOut.set(true);
-    // It sends and checks behind the warning, whose words follow.
-    void this.workspace.refresh();
     try {
-      if (!(await this.confirmation.ask(() => ({ ...QUESTION, message: this.warning() })))) return;
+      if (!(await this.confirm())) return;
       await this.workspace.erase();
       await this.session.signOut();
     } finally {
       this.session.signingOut.set(false);
     }
+  }
+
+  private async confirm(): Promise<boolean> {
+    await this.workspace.rereadRecords();
+    // It sends and checks behind the warning, whose words follow.
+    void this.workspace.refresh();
+    const confirmed = await this.confirmation.ask(() => ({
+      ...QUESTION,
+      message: this.warning(),
+      deletesFeedback: this.session.refused() || this.certainLoss() !== '',
+    }));
+    if (!confirmed) return false;
+    // Another tab may have stored more while this one was frozen under the warning.
+    const accepted = this.certainLoss();
+    await this.workspace.rereadRecords();
+    return this.certainLoss() === accepted || this.confirm();
   }
 
   private warning(): string {

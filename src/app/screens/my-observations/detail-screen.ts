@@ -19,6 +19,7 @@ const DELETE = {
   message: 'It is only on this device. Any feedback in it will be gone for good.',
   decline: 'Keep',
   accept: 'Delete',
+  deletesFeedback: true,
 };
 
 @Component({

@@ -11,10 +11,15 @@
   overflow-wrap: anywhere;
 }
 
-/* With large text only the message scrolls, so that the question and both answers show. */
+/* Not a grid, which WebKit stretches to its max-height. */
 :host[open] {
-  display: grid;
-  grid-template-rows: auto 1fr;
+  display: flex;
+  flex-direction: column;
+}
+
+/* With large text only the message scrolls, so that the question and its answers show. */
+:not(p) {
+  flex: none;
 }
 
 h2 {
@@ -23,6 +28,12 @@ h2 {
 
 p {
   overflow: auto;
+}
+
+label.row {
+  margin-bottom: -12px;
+  padding-inline: 0;
+  background: none;
 }
 
 :host::backdrop {
@@ -47,4 +58,8 @@ button.safe {
 
 button:active {
   opacity: 0.7;
+}
+
+button:disabled {
+  opacity: 0.4;
 }

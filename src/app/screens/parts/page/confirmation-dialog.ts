@@ -3,18 +3,7 @@ import { Confirmation } from './confirmation';
 
 @Component({
   selector: 'dialog[appConfirmation]',
-  template: `
-    @let asked = confirmation.question();
-    <h2 id="question">{{ asked?.header }}</h2>
-    <p id="stakes" aria-live="polite">{{ asked?.message }}</p>
-    <!-- eslint-disable-next-line @angular-eslint/template/no-autofocus -- Or a message that scrolls takes it. -->
-    <button class="safe" autofocus (click)="confirmation.answer(false)">
-      {{ asked?.decline }}
-    </button>
-    <button [class.bad]="!asked?.acceptIsHarmless" (click)="confirmation.answer(true)">
-      {{ asked?.accept }}
-    </button>
-  `,
+  templateUrl: './confirmation-dialog.html',
   styleUrl: './confirmation-dialog.css',
   host: { role: 'alertdialog', 'aria-labelledby': 'question', 'aria-describedby': 'stakes' },
 })

@@ -1,4 +1,4 @@
-import { computed, inject, Injectable, signal } from '@angular/core';
+import { computed, inject, Injectable, linkedSignal, signal } from '@angular/core';
 import { NavigationStart, Router } from '@angular/router';
 
 export interface Question {
@@ -8,6 +8,8 @@ export interface Question {
   readonly decline: string;
   readonly accept: string;
   readonly acceptIsHarmless?: true;
+  /** Accepting then takes a tick first, so that no run of taps on one spot can do it. */
+  readonly deletesFeedback?: boolean;
 }
 
 /** Read for as long as it is on show, so its words follow the facts. Null withdraws it. */
@@ -18,6 +20,12 @@ export class Confirmation {
   private readonly asked = signal<{ read: LiveQuestion; tell(yes: boolean): void } | null>(null);
 
   readonly question = computed(() => this.asked()?.read() ?? null);
+  private readonly stakes = computed(() => this.question()?.message);
+  /** A tick holds for one question, and only for the loss that its message named. */
+  readonly ticked = linkedSignal({
+    source: () => [this.asked(), this.stakes()],
+    computation: () => false,
+  });
 
   constructor() {
     inject(Router).events.subscribe((event) => {

@@ -1,0 +1,134 @@
+import { expect, test } from './support/fixtures';
+import { WENT_WELL } from './support/samples';
+import { answer, API, checkpoint } from './support/ward-wifi';
+
+const SIGNED = [{ status: 'FeedbackGiven', wentWell: WENT_WELL }];
+const SCREENS = [
+  { width: 320, height: 568, text: '100%' },
+  { width: 375, height: 553, text: '100%' },
+  { width: 360, height: 616, text: '130%' },
+  { width: 320, height: 568, text: '200%' },
+];
+/** How to get from Home to each button, and its dialog's safe answer. */
+const WAYS = {
+  'Sign out': { reach: async () => undefined, safe: 'Stay signed in' },
+  Delete: { reach: (phone) => phone.openRecord('Feedback given'), safe: 'Keep' },
+};
+
+const redAnswer = (phone, name) => phone.dialog.getByRole('button', { name, exact: true });
+
+async function leaveSignedFeedback(phone) {
+  await phone.getObserved();
+  await phone.tap('Back');
+  await phone.isOn('Your progress');
+}
+
+/** Each touch is too late to be taken for the second half of a double tap. */
+async function tapSlowly(phone, target, times) {
+  await target.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await target.boundingBox();
+  for (let tap = 0; tap < times; tap++) {
+    await phone.page.waitForTimeout(600);
+    await phone.page.touchscreen.tap(x + width / 2, y + height / 2);
+  }
+}
+
+test.beforeEach(({ phone }) => phone.signIn());
+
+for (const [name, { reach, safe }] of Object.entries(WAYS)) {
+  for (const { text, ...viewport } of SCREENS) {
+    test(`at ${viewport.width} x ${viewport.height} with ${text} text, no taps on one spot confirm ${name}`, async ({
+      phone,
+      page,
+    }) => {
+      await leaveSignedFeedback(phone);
+      await reach(phone);
+      await page.setViewportSize(viewport);
+      await page.addStyleTag({ content: `html { font-size: ${text} !important }` });
+      await tapSlowly(phone, phone.button(name), 3);
+      if (await phone.dialog.isVisible()) await phone.answer(safe);
+
+      // The worst case, wherever the layout puts it: the red answer opens under the finger.
+      await phone.tap(name);
+      await tapSlowly(phone, redAnswer(phone, name), 2);
+      await expect(phone.lossBox).toBeInViewport({ ratio: 0.99 });
+      expect(await phone.storedRecords()).toMatchObject(SIGNED);
+      await phone.acceptLoss(name);
+      await expect.poll(() => phone.storedRecords()).toEqual([]);
+    });
+  }
+
+  test(`the box of ${name} starts unticked each time, and works by keyboard`, async ({
+    phone,
+    page,
+  }) => {
+    await leaveSignedFeedback(phone);
+    await reach(phone);
+    const tickByKeyboard = async () => {
+      await phone.tap(name);
+      await expect(phone.button(safe)).toBeFocused();
+      await expect(phone.lossBox).not.toBeChecked();
+      await expect(redAnswer(phone, name)).toBeDisabled();
+      for (const key of ['Shift+Tab', 'Space']) await page.keyboard.press(key);
+      await expect(redAnswer(phone, name)).toBeEnabled();
+    };
+    await tickByKeyboard();
+    await page.keyboard.press('Space');
+    await expect(redAnswer(phone, name)).toBeDisabled();
+    for (const key of ['Space', 'Escape']) await page.keyboard.press(key);
+    await expect(phone.dialog).toBeHidden();
+    expect(await phone.storedRecords()).toMatchObject(SIGNED);
+
+    await tickByKeyboard();
+    for (const key of ['Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
+    await expect.poll(() => phone.storedRecords()).toEqual([]);
+  });
+}
+
+test('with nothing at stake, Sign out has no box', async ({ phone }) => {
+  await phone.completeObservation();
+  await phone.tap('Sign out');
+  await expect(phone.dialog).toContainText('Nothing will be lost');
+  await expect(phone.lossBox).toHaveCount(0);
+  await phone.answer('Sign out');
+  await phone.sees('Sign in with school account');
+});
+
+test('a tick outlasts the check with the school, but not a change in what is at stake', async ({
+  phone,
+  wifi,
+}) => {
+  await leaveSignedFeedback(phone);
+  const [failure, refusal] = [checkpoint(), checkpoint()];
+  wifi.on(API, () => failure.wait().then(answer(503, 'Down')));
+  await phone.tap('Sign out');
+  await phone.press(phone.lossBox);
+  await failure.arrived;
+  wifi.mend();
+  wifi.on(API, () => refusal.wait().then(answer(401, { error: 'Sign in again' })));
+  failure.release();
+  await refusal.arrived;
+  await expect(phone.lossBox).toBeChecked();
+  refusal.release();
+  await expect(phone.dialog).toContainText('Your session has ended');
+  await expect(phone.lossBox).not.toBeChecked();
+});
+
+for (const when of ['before', 'under']) {
+  test(`a tab that missed a write ${when} its warning counts the stored feedback`, async ({
+    phone,
+  }) => {
+    const stale = await phone.frozenTab();
+    await stale.seesCount('0 / 5');
+    if (when === 'before') await leaveSignedFeedback(phone);
+    await stale.tap('Sign out');
+    if (when === 'under') {
+      await expect(stale.dialog).toContainText('Nothing will be lost');
+      await leaveSignedFeedback(phone);
+      await stale.press(redAnswer(stale, 'Sign out'));
+    }
+    await expect(stale.dialog).toContainText('1 awaiting your action plan');
+    await expect(redAnswer(stale, 'Sign out')).toBeDisabled();
+    expect(await phone.storedRecords()).toMatchObject(SIGNED);
+  });
+}

@@ -1,0 +1,19 @@
+@let asked = confirmation.question();
+@let ticked = confirmation.ticked();
+<h2 id="question">{{ asked?.header }}</h2>
+<p id="stakes" aria-live="polite">{{ asked?.message }}</p>
+@if (asked?.deletesFeedback) {
+  <label class="row">
+    <input type="checkbox" [checked]="ticked" (change)="confirmation.ticked.set(!ticked)" />
+    I accept the loss
+  </label>
+}
+<!-- eslint-disable-next-line @angular-eslint/template/no-autofocus -- Or a message that scrolls takes it. -->
+<button class="safe" autofocus (click)="confirmation.answer(false)">{{ asked?.decline }}</button>
+<button
+  [class.bad]="!asked?.acceptIsHarmless"
+  [disabled]="asked?.deletesFeedback && !ticked"
+  (click)="confirmation.answer(true)"
+>
+  {{ asked?.accept }}
+</button>
