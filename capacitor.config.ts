@@ -9,6 +9,8 @@ const config: CapacitorConfig = {
   zoomEnabled: true,
   // The oldest Chrome that Angular 21 supports. Without an error page, Capacitor only logs it.
   android: { minWebViewVersion: 111 },
+  // The default also injects the bars' height where Android 10 to 14 has already left room for them.
+  plugins: { SystemBars: { insetsHandling: 'native' } },
   server: { errorPath: 'phone-error.html' },
 };
 

@@ -1,3 +1,4 @@
+import { devices } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
 const WAYS_BACK = {
@@ -57,17 +58,16 @@ test('Done and Cancel leave nothing to go back to', async ({ phone }) => {
   await backLeavesTheApp(phone);
 });
 
-test('a swipe goes back one step', async ({ phone, page }) => {
-  await phone.launch('/home?ionic:mode=ios');
-  await phone.choose();
-  await page.mouse.move(5, 300);
-  await page.mouse.down();
-  await page.mouse.move(340, 300, { steps: 20 });
-  await page.mouse.up();
-  await expect(page).toHaveURL(/\/start\/encounter/);
-  await phone.isOn('Start observation');
-  await phone.tap('Back');
-  await phone.sees('Which rotation?');
+test.describe("in an iPhone's browser", () => {
+  test.use({ userAgent: devices['iPhone 13'].userAgent });
+
+  test('a swipe is left to the browser, so that it goes back one screen', async ({ phone }) => {
+    await phone.openList();
+    expect(await phone.swipeFromEdge()).toEqual(['My observations']);
+    await phone.isOn('My observations');
+    await phone.page.goBack();
+    await phone.isOn('Your progress');
+  });
 });
 
 test('Back leads Home from a screen that was opened by its address', async ({ phone }) => {

@@ -1,3 +1,4 @@
+import { devices } from '@playwright/test';
 import { test as base, expect, faultsIn } from './support/fixtures';
 import { Shell } from './support/shell';
 import { answer, checkpoint, SUBMIT } from './support/ward-wifi';
@@ -5,9 +6,10 @@ import { answer, checkpoint, SUBMIT } from './support/ward-wifi';
 const EXCHANGE = /^POST \/auth\/token/;
 
 const test = base.extend({
-  shell: async ({ browser, context, wifi }, use) => {
+  platform: ['android', { option: true }],
+  shell: async ({ browser, context, wifi, platform }, use) => {
     const faults = faultsIn(context);
-    await use(await new Shell(browser, context, wifi.url).install());
+    await use(await new Shell(browser, context, wifi.url).install(platform));
     expect(faults).toEqual([]);
   },
 });
@@ -161,4 +163,30 @@ test("the status bar follows the system's theme, except over Observer Mode", asy
   expect(await stylesSetBy(() => phone.handOver())).toEqual(['DARK']);
   expect(await stylesSetBy(turn('light'))).toEqual(['DARK']);
   expect(await stylesSetBy(() => phone.cancelObserverMode())).toEqual(['DEFAULT']);
+});
+
+test.describe('in the iOS shell', () => {
+  test.use({ platform: 'ios', userAgent: devices['iPhone 13'].userAgent });
+
+  test('a swipe goes back one step', async ({ shell }) => {
+    const phone = await shell.launch();
+    await shell.signIn();
+    await phone.choose();
+    await phone.swipeFromEdge();
+    await expect(phone.page).toHaveURL(/\/start\/encounter/);
+    await phone.isOn('Start observation');
+    await phone.tap('Back');
+    await phone.sees('Which rotation?');
+  });
+
+  test('swiping back works elsewhere, but not in Observer Mode', async ({ shell }) => {
+    const phone = await shell.launch();
+    await shell.signIn();
+    await phone.openList();
+    expect(await phone.swipeFromEdge()).toContain('Your progress');
+    await phone.isOn('Your progress');
+    await phone.handOver();
+    expect(await phone.swipeFromEdge()).toEqual(['Observer Mode']);
+    await phone.isOn('Observer Mode');
+  });
 });

@@ -1,7 +1,7 @@
 import { devices } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { observation, PLAN } from './support/samples';
-import { answer, SUBMIT } from './support/ward-wifi';
+import { answer, API, SUBMIT } from './support/ward-wifi';
 import { loadYear, TODAY } from './support/year';
 
 test.beforeEach(({ page }) => page.clock.install({ time: TODAY }));
@@ -205,7 +205,7 @@ test('an Arabic name does not reorder the words beside it', async ({ phone, serv
   await phone.cancelObserverMode();
   await phone.openRecord('Admission history');
   await phone.tap('Delete');
-  await phone.answer('Delete');
+  await phone.acceptLoss('Delete');
   await phone.launch();
   await readsInOrder(phone.text(name), ['فحص', name]);
 });
@@ -220,6 +220,35 @@ test.describe('on an iPhone', () => {
     await page.reload();
     await phone.sees('Sign in with school account');
     await expect(phone.text('Home Screen')).toHaveCount(0);
+  });
+
+  test('after a session has ended, Sign-in does not lead away from the waiting work', async ({
+    phone,
+    wifi,
+  }) => {
+    await phone.signIn();
+    wifi.on(API, answer(401, { error: 'Sign in again' }));
+    await phone.tap('Refresh');
+    await phone.sees('Your work is kept on this device');
+    await expect(phone.text('Home Screen')).toHaveCount(0);
+    await phone.killAndRelaunch();
+    await phone.sees('Your work is kept on this device');
+    await expect(phone.text('Home Screen')).toHaveCount(0);
+  });
+
+  test("the search has Ionic's clear icon and not the browser's", async ({ phone, page }) => {
+    await phone.signIn();
+    await phone.choose();
+    const search = page.getByRole('searchbox');
+    await search.fill('oka');
+    await expect(page.locator('.searchbar-clear-button')).toBeVisible();
+    // The browser's icon cannot be queried, but a tap on it would empty the box.
+    await page.addStyleTag({ content: '.searchbar-clear-button { visibility: hidden }' });
+    const { width, height } = await search.boundingBox();
+    for (let x = width - 60; x < width; x += 8) {
+      await search.click({ position: { x, y: height / 2 }, force: true });
+    }
+    await expect(search).toHaveValue('oka');
   });
 
   test('no field is small enough to make it zoom in, even with small text', async ({

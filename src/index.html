@@ -5,10 +5,7 @@
     <meta charset="utf-8" />
     <title>Clinical Feedback</title>
     <base href="/" />
-    <meta
-      name="viewport"
-      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
-    />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
     <meta name="format-detection" content="telephone=no" />
     <meta name="theme-color" content="#f2f2f7" media="(prefers-color-scheme: light)" />

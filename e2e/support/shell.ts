@@ -5,7 +5,7 @@ import { Phone } from './phone';
 const ORIGIN = 'https://localhost';
 
 /** Stands in for Capacitor's native bridge, from the plugins' documented calls and events. */
-function fakeBridge() {
+function fakeBridge(platform) {
   const listeners = new Map();
   const listening = ['addListener', 'removeListener'];
   const header = (name, methods) => ({
@@ -15,7 +15,8 @@ function fakeBridge() {
       rtype: method === 'addListener' ? 'callback' : 'promise',
     })),
   });
-  window.androidBridge = {};
+  if (platform === 'ios') window.webkit = { messageHandlers: { bridge: {} } };
+  else window.androidBridge = {};
   window.emitNative = (name, event) => {
     const hearers = [...listeners.values()].filter(({ eventName }) => eventName === name);
     for (const { callback } of hearers) callback(event);
@@ -59,7 +60,7 @@ export class Shell {
     private readonly serviceUrl,
   ) {}
 
-  async install() {
+  async install(platform) {
     await this.context.grantPermissions(['local-network-access']);
     await this.context.route(`${ORIGIN}/**`, (route) => {
       const { pathname } = new URL(route.request().url());
@@ -68,7 +69,7 @@ export class Shell {
       return route.fulfill({ contentType: 'text/html', body: page });
     });
     await this.context.exposeFunction('callNative', (call, options) => this.answer(call, options));
-    await this.context.addInitScript(fakeBridge);
+    await this.context.addInitScript(fakeBridge, platform);
     return this;
   }
 

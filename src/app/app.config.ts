@@ -12,6 +12,8 @@ import {
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { provideIonicAngular } from '@ionic/angular/provide';
 import { routes } from './app.routes';
+import { KEYBOARD_SHRINKS_PAGE } from './device/keyboard';
+import { IN_IOS_SHELL } from './device/shell';
 import { keepOfflineCopy } from './school/offline-copy';
 import { provideSchoolHttp } from './school/school-http';
 import { Session } from './school/session';
@@ -22,8 +24,9 @@ export const appConfig: ApplicationConfig = {
   providers: [
     provideIonicAngular({
       focusManagerPriority: ['heading'],
-      // It makes room for a keyboard that covers the page. Android's shrinks the page instead.
-      scrollAssist: !navigator.userAgent.includes('Android'),
+      scrollAssist: !KEYBOARD_SHRINKS_PAGE,
+      // A browser has a swipe of its own, and the two together go back two screens.
+      swipeBackEnabled: IN_IOS_SHELL,
     }),
     // 'computed' puts the browser's history back as it was when a guard refuses Back.
     provideRouter(

@@ -105,6 +105,11 @@ ion-searchbar.search {
   padding: 0 0 12px;
 }
 
+/* Ionic's own rule for this is dropped, since it shares a list with a selector that is gone. */
+::-webkit-search-cancel-button {
+  display: none;
+}
+
 /* iOS zooms in on a field whose text is under 16 px. */
 ion-content .box,
 ion-content select,

@@ -4,6 +4,7 @@ import { Observable } from 'rxjs';
 import { pluginEvents } from './plugin-events';
 
 export const IN_PHONE_SHELL: boolean = Capacitor.isNativePlatform();
+export const IN_IOS_SHELL: boolean = Capacitor.getPlatform() === 'ios';
 const DARK_THEME = matchMedia('(prefers-color-scheme: dark)');
 
 /** The phone build names its service in the page. The web build is served by it. */

@@ -17,7 +17,8 @@
         <p class="notice"><strong>Sign in again</strong> Your work is kept on this device.</p>
       }
     </div>
-    @if (inIosTab) {
+    <!-- Work that waits in this tab would not follow to the Home Screen. -->
+    @if (inIosTab && !sessionEnded()) {
       <p class="notice waiting">
         First add this app to your Home Screen: tap Share, then Add to Home Screen.
       </p>
