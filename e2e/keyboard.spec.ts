@@ -101,12 +101,46 @@ for (const { width, height, withKeyboard } of SCREENS) {
       await phone.tap('Submit');
       await phone.sees('Observation submitted');
     });
+
+    test('the count shows with the line being typed', async ({ phone, page }) => {
+      await phone.signIn();
+      await phone.handOver();
+      await phone.press(phone.field('What went well'));
+      await page.setViewportSize({ width, height: withKeyboard });
+      for (const [added, count] of [
+        [1992, '7 left'],
+        [167, '161 too many'],
+      ]) {
+        await page.keyboard.insertText('Well done. '.repeat(200).slice(0, added));
+        await page.keyboard.type('x');
+        await expect(phone.text(count)).toBeInViewport({ ratio: 0.99 });
+        expect(await showsLastLine(phone.field('What went well'))).toBe(true);
+      }
+    });
   });
 }
 
 for (const model of ['Pixel 7', 'iPhone 13']) {
   test.describe(`under the user agent of the ${model}`, () => {
     test.use({ userAgent: devices[model].userAgent });
+
+    test("only Android's keyboard is asked to shrink the page", async ({ phone, page }) => {
+      await phone.launch();
+      await phone.sees('Sign in with school account');
+      const viewport = await page.locator('meta[name=viewport]').getAttribute('content');
+      expect(viewport).toContain('viewport-fit=cover');
+      expect(viewport.includes('interactive-widget=resizes-content')).toBe(model === 'Pixel 7');
+    });
+
+    test('the calendar unfolds into view', async ({ phone, page }) => {
+      await page.setViewportSize({ width: 360, height: 640 });
+      await phone.signIn();
+      await phone.getObserved();
+      const toggle = page.getByRole('button', { name: 'Target date' });
+      await phone.press(toggle);
+      await expect(page.locator('ion-datetime.datetime-ready')).toBeInViewport({ ratio: 0.99 });
+      await expect(toggle).toBeInViewport({ ratio: 0.99 });
+    });
 
     test('the main job is done, with each field and fault in view', async ({
       phone,

@@ -21,7 +21,7 @@ test.beforeEach(async ({ phone }) => {
 test('each deliberate tap costs a try, and a held key only one', async ({ phone, page }) => {
   await phone.writeFeedback({ surname: 'Sánchez' });
   await phone.tap('Hand back to learner');
-  await phone.sees('Surname does not match. 2 tries left. Type only your surname, whole.');
+  await phone.sees('Surname does not match. 2 tries left.');
   await expect(phone.field('Your surname')).toBeFocused();
   await page.keyboard.down('Enter');
   await phone.button('Hand back to learner').focus();
@@ -56,11 +56,17 @@ test('a wrong pick is mended in place', async ({ phone, service }) => {
   expect(await service.exported()).toMatchObject([{ observerId: 'obs-02', wentWell: WENT_WELL }]);
 });
 
-test("somebody else's initial does not sign", async ({ phone }) => {
+test("somebody else's initial does not sign, and the fault points them to the list", async ({
+  phone,
+}) => {
   await expect(phone.button('Hand back to learner')).toBeInViewport({ ratio: 0.99 });
   await phone.writeFeedback({ surname: 'B. Okafor' });
   await phone.tap('Hand back to learner');
-  await phone.sees('Surname does not match. 2 tries left.');
+  await expect(phone.text('Surname does not match')).toHaveText(
+    'Surname does not match. 2 tries left. If you are Amara Okafor, type only your surname, whole. Anyone else: tap “Not Amara Okafor?” above.',
+  );
+  await expect(phone.text('Surname does not match')).toBeInViewport({ ratio: 0.99 });
+  await expect(phone.button('Not Amara Okafor?')).toBeInViewport({ ratio: 0.99 });
   await phone.write('Your surname', 'Dr A. Okafor');
   await phone.handBack();
 });

@@ -118,6 +118,14 @@ describe.each([
     own: ["A.O'Neil", 'A.O’Neil'],
     others: ["B.O'Neil"],
   },
+  { fullName: 'Ali Hassan Ali', surname: 'Ali', own: ['A. Ali', 'A.H. Ali'], others: ['B. Ali'] },
+  { fullName: 'Yang Yang', surname: 'Yang', own: ['Y. Yang', 'Y YANG'], others: ['X. Yang'] },
+  {
+    fullName: 'Ana Ruiz Ruiz',
+    surname: 'Ruiz Ruiz',
+    own: ['A. Ruiz Ruiz'],
+    others: ['R. Ruiz Ruiz'],
+  },
   { fullName: 'Émile Zola', surname: 'Zola', own: ['E. Zola', 'É.Zola'], others: ['A. Zola'] },
 ])('initials beside the surname of $fullName', ({ own, others, ...observer }) => {
   test.each(own)('%s signs', (typed) => expect(surnameMatches(observer, typed)).toBe(true));

@@ -19,10 +19,7 @@ const MOST_WORDS = 20;
 /** The whole surname must be there. Titles, own initials and own names may stand around it. */
 export function surnameMatches({ surname, fullName }: Names, typed: string): boolean {
   const isOwn = (word: string): boolean => isAmong(word, wordsOf(fullName));
-  // Brackets hold what tells namesakes apart, such as a ward.
-  const ownInitials = partsOf(fullName.replace(/\(.*\)/, ''))
-    .filter((name) => !isAmong(name, partsOf(surname)))
-    .map(initialOf);
+  const ownInitials = otherNames(fullName, surname).map(initialOf);
   const startsLikeOwn = (word: string): boolean => ownInitials.includes(initialOf(word));
   // Among other capitals, ANN may be a name, so each of its letters must fit.
   const isInitials = (word: string): boolean =>
@@ -59,6 +56,17 @@ function wordsBeside(names: string[], text: string): string[][] {
     }
   }
   return found;
+}
+
+/** The surname is set aside once, since Yang Yang is also called Yang. */
+function otherNames(fullName: string, surname: string): string[] {
+  // Brackets hold what tells namesakes apart, such as a ward.
+  const names = partsOf(fullName.replace(/\(.*\)/, ''));
+  for (const part of partsOf(surname)) {
+    const at = names.findIndex((name) => isAmong(name, [part]));
+    if (at >= 0) names.splice(at, 1);
+  }
+  return names;
 }
 
 function initialOf(word: string): string {

@@ -1,4 +1,4 @@
-import { Component, input, signal } from '@angular/core';
+import { afterRenderEffect, Component, ElementRef, inject, input, signal } from '@angular/core';
 import type { FormControl } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonDatetime } from '@ionic/angular/ion-datetime';
@@ -11,6 +11,10 @@ const YEARS_AHEAD = 2;
   imports: [IonButton, IonDatetime],
   templateUrl: './target-date.html',
   styles: `
+    /* WebKit does not scroll to the blocks inside an inline element. */
+    :host {
+      display: block;
+    }
     ion-datetime {
       --background: var(--surface);
       --wheel-fade-background-rgb: var(--surface-rgb);
@@ -46,6 +50,15 @@ export class TargetDate {
   protected readonly earliest = today();
   protected readonly latest = `${new Date().getFullYear() + YEARS_AHEAD}-12-31`;
   protected readonly formatDay = formatDay;
+
+  constructor() {
+    const element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    afterRenderEffect(() => {
+      // Ionic draws the calendar a frame later.
+      if (this.unfolded())
+        requestAnimationFrame(() => element.scrollIntoView({ block: 'nearest' }));
+    });
+  }
 
   /** The picker adds the tapped day to its selection, or takes it out if it was there. */
   protected pick(selection?: string | string[] | null): void {

@@ -3,6 +3,7 @@ import { toSignal } from '@angular/core/rxjs-interop';
 import { FormControl, FormGroup } from '@angular/forms';
 import * as rules from '../../../rules';
 import { TextControl, textControl } from '../parts/forms/text-field';
+import { isolated } from '../parts/words';
 
 function commentControls(): Record<rules.Domain, TextControl> {
   const entries = rules.DOMAINS.map((domain) => [domain, textControl(rules.COMMENT_LIMIT)]);
@@ -31,7 +32,9 @@ export class FeedbackForm {
   );
   readonly surnameFault = computed(() => {
     if (this.missed()) {
-      return `Surname does not match. ${this.triesLeft()} Type only your surname, whole.`;
+      // A namesake who typed the bare surname would sign in this observer's name.
+      const name = isolated(this.record()?.observerName ?? '');
+      return `Surname does not match. ${this.triesLeft()} If you are ${name}, type only your surname, whole. Anyone else: tap “Not ${name}?” above.`;
     }
     return this.attempted() && !this.typed()?.trim() ? 'Type your surname' : null;
   });

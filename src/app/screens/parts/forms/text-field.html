@@ -1,7 +1,4 @@
-<div class="spread field-label" aria-hidden="true">
-  {{ label() }}
-  <span class="secondary">{{ count() }}</span>
-</div>
+<div class="field-label" aria-hidden="true">{{ label() }}</div>
 <ion-textarea
   class="box"
   autocapitalize="sentences"
@@ -16,6 +13,7 @@
   [appFieldFault]="fault()"
 />
 <div class="field-notes" [id]="id">
+  <span class="secondary" aria-hidden="true">{{ count() }}</span>
   <p class="fault" role="alert">{{ fault() }}</p>
   <p class="secondary">Do not enter patient names</p>
 </div>

@@ -20,6 +20,18 @@ let fieldCount = 0;
   selector: 'app-text-field',
   imports: [FieldFault, IonTextarea, ReactiveFormsModule],
   templateUrl: './text-field.html',
+  styles: `
+    /* The count takes the first line below the box, which is all that shows above a keyboard. */
+    span {
+      float: right;
+      margin-left: 12px;
+    }
+    /* With large text, a note goes under the count and does not flow around it. */
+    p {
+      display: flow-root;
+      min-width: 50%;
+    }
+  `,
 })
 export class TextField {
   readonly label = input.required<string>();
