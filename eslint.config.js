@@ -5,7 +5,7 @@ import typescript from 'typescript-eslint';
 
 const folders = (...names) => ({
   regex: `(^|/)(${names.join('|')})/`,
-  message: 'Imports run one way: screens, records, school, device, rules. See docs/code.md.',
+  message: 'Imports run one way. See docs/code.md.',
 });
 const capacitor = { regex: '^@capacitor/', message: 'Only device/ imports Capacitor.' };
 const http = {
@@ -30,6 +30,19 @@ const forbid = (files, ...patterns) => ({
 });
 const outsideApp = folders('server', 'e2e');
 const outsideServer = folders('app', 'e2e');
+/** Each may import only those after it. The entry points and http/ stand above them all. */
+const SERVICE_LAYERS = ['office', 'sign-in', 'observations', 'roster', 'database'];
+const opening = { regex: '/open-database$', message: 'Take the database as an argument.' };
+const serviceLayers = SERVICE_LAYERS.slice(1).map((layer, index) =>
+  forbid(
+    `src/server/${layer}/**/*.ts`,
+    outsideServer,
+    capacitor,
+    webServer,
+    opening,
+    folders(...SERVICE_LAYERS.slice(0, index + 1)),
+  ),
+);
 
 export default defineConfig(
   { ignores: ['dist', 'android', 'ios', '.angular', 'test-results', 'data', 'e2e/released'] },
@@ -66,6 +79,7 @@ export default defineConfig(
   forbid('src/rules/days.ts', folders('app', 'server'), frameworks),
   forbid('src/server/**/*.ts', outsideServer, capacitor, webServer),
   forbid('src/server/{http/**/*,cli,serve}.ts', outsideServer, capacitor),
+  serviceLayers,
   forbid('src/app/**/*.ts', outsideApp, capacitor, http, moment),
   forbid('src/app/records/**/*.ts', outsideApp, folders('screens'), capacitor, http, moment),
   forbid('src/app/school/**/*.ts', outsideApp, folders('screens', 'records'), capacitor, moment),

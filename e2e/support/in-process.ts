@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import jwt from '@fastify/jwt';
 import Fastify from 'fastify';
-import { openDatabase } from '../../src/server/database/open';
 import { createService } from '../../src/server/http/service';
+import { openDatabase } from '../../src/server/open-database';
 import { csvFolder } from '../../src/server/roster/csv-folder';
 import { importRoster } from '../../src/server/roster/import-roster';
 import { readRoster } from '../../src/server/roster/read-roster';

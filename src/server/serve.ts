@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { version } from '../../package.json';
 import type { Database } from './database/database';
-import { describeDatabase, openDatabase } from './database/open';
 import { createService } from './http/service';
+import { describeDatabase, openDatabase } from './open-database';
 import { csvFolder } from './roster/csv-folder';
 import { importRoster } from './roster/import-roster';
 import { readRoster } from './roster/read-roster';

@@ -9,7 +9,7 @@ import { emptyRead, ENCOUNTER, SimulatedDevice } from '../../../e2e/support/simu
 import { progressOf } from '../../rules/progress';
 import { LOST, REFUSALS } from '../../rules/refusals';
 import * as status from '../../rules/status';
-import { reapplyRedactions } from '../../server/database/redactions';
+import { reapplyRedactions } from '../../server/observations/redactions';
 import { redact } from '../../server/office/redact';
 
 const RUNS = 1000;

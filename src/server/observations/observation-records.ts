@@ -3,10 +3,10 @@ import { accept, Observation, REFUSALS } from '../../rules';
 import { Submission } from '../../rules/submission';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
-import { findObservations, storeObservation } from '../database/observations';
 import { parseOrRefuse, Refusal } from '../refusal';
 import type { RosterQueries } from '../roster/roster-queries';
 import { isSealed, sealed } from './seal';
+import { findObservations, storeObservation } from './stored-observations';
 
 const Identified = v.pick(Submission, ['id']);
 

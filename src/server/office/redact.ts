@@ -1,9 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Observation } from '../../rules';
 import type { Database } from '../database/database';
-import { findObservations, storeObservation } from '../database/observations';
-import { emptyLog, writeRedactions } from '../database/redactions';
+import { emptyLog, writeRedactions } from '../observations/redactions';
 import { REMOVED, rewriteBoxes } from '../observations/removed-words';
+import { findObservations, storeObservation } from '../observations/stored-observations';
 import { UserError } from '../user-error';
 import { splitterAt } from './phrase';
 

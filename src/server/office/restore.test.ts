@@ -5,7 +5,7 @@ import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { signerFor } from '../../../e2e/support/in-process';
 import { observation, withoutRow } from '../../../e2e/support/samples';
 import { Service } from '../../../e2e/support/service';
-import { openDatabase } from '../database/open';
+import { openDatabase } from '../open-database';
 import { Sessions } from '../sign-in/sessions';
 
 let service;

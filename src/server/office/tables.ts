@@ -1,6 +1,6 @@
 import { DOMAINS, Observation, progressOf } from '../../rules';
 import type { Database } from '../database/database';
-import { findObservations } from '../database/observations';
+import { findObservations } from '../observations/stored-observations';
 import { RosterQueries } from '../roster/roster-queries';
 
 /** How the workbook shows each kind of column. Widths are in characters. */

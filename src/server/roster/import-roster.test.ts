@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { classmates, Scratch, withoutRow } from '../../../e2e/support/samples';
-import { openDatabase } from '../database/open';
+import { openDatabase } from '../open-database';
 import { csvFolder } from './csv-folder';
 import { importRoster } from './import-roster';
 import { readRoster } from './read-roster';

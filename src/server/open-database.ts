@@ -1,10 +1,10 @@
 import { closeSync, mkdirSync, openSync, statSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
-import { randomSecret } from '../sign-in/secrets';
-import { UserError } from '../user-error';
-import { Database } from './database';
-import { MIGRATIONS } from './migrations';
-import { reapplyRedactions } from './redactions';
+import { Database } from './database/database';
+import { MIGRATIONS } from './database/migrations';
+import { reapplyRedactions } from './observations/redactions';
+import { randomSecret } from './sign-in/secrets';
+import { UserError } from './user-error';
 
 /** An empty file does not count: other SQLite tools leave one wherever they are pointed. */
 const exists = (path: string): boolean => Boolean(statSync(path, { throwIfNoEntry: false })?.size);

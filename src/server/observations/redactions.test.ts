@@ -5,12 +5,12 @@ import Sqlite from 'better-sqlite3';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { observation } from '../../../e2e/support/samples';
 import { Service } from '../../../e2e/support/service';
-import { RosterQueries } from '../roster/roster-queries';
-import { ObservationRecords } from '../observations/observation-records';
+import { openDatabase } from '../open-database';
 import { csvFolder } from '../roster/csv-folder';
 import { importRoster } from '../roster/import-roster';
 import { readRoster } from '../roster/read-roster';
-import { openDatabase } from './open';
+import { RosterQueries } from '../roster/roster-queries';
+import { ObservationRecords } from './observation-records';
 
 const NAMES = 'You put Quixley and then Pemberton at ease.';
 

@@ -10,11 +10,11 @@ import {
 } from 'node:fs';
 import * as v from 'valibot';
 import { Observation } from '../../rules';
-import { redactLike, REMOVED } from '../observations/removed-words';
-import { isSealed, sealed } from '../observations/seal';
+import type { Database } from '../database/database';
 import { UserError } from '../user-error';
-import type { Database } from './database';
-import { findObservations, storeObservation } from './observations';
+import { redactLike, REMOVED } from './removed-words';
+import { isSealed, sealed } from './seal';
+import { findObservations, storeObservation } from './stored-observations';
 
 function fileOf(database: Database): string {
   return database.name.replace(/(\.sqlite)?$/, '-redactions.json');

@@ -1,5 +1,5 @@
 import type { Observation } from '../../rules';
-import type { Database } from './database';
+import type { Database } from '../database/database';
 
 type Condition = 'id = lower(?)' | 'learnerId = ?' | 'instr(document, ?)';
 
