@@ -2,7 +2,6 @@ import { computed } from '@angular/core';
 import { Observable, Subscription } from 'rxjs';
 import * as v from 'valibot';
 import * as rules from '../../rules';
-import type { Change, DeviceRecord, Narrative, Plan, User } from '../../rules';
 import type { DeviceStorage } from '../device/storage';
 import { Cached } from '../school/cached';
 import { Retry } from '../school/retry';
@@ -19,7 +18,7 @@ export class Workspace {
   private readonly store: RecordStore;
   private readonly submitted: SubmittedRecords;
   private readonly outbox: Outbox;
-  private readonly profile: Cached<User>;
+  private readonly profile: Cached<rules.User>;
   private readonly offers: Cached<RotationOffer[]>;
   private readonly reload = new Retry((signal) => this.reloadAll(signal));
   private readonly subscriptions = new Subscription();
@@ -43,7 +42,7 @@ export class Workspace {
   readonly trouble = computed(() => this.outbox.trouble() ?? this.reload.trouble());
 
   constructor(
-    private readonly userAtSignIn: User,
+    private readonly userAtSignIn: rules.User,
     private readonly api: SchoolApi,
     private readonly storage: DeviceStorage,
   ) {
@@ -91,22 +90,22 @@ export class Workspace {
     return this.store.load();
   }
 
-  record(id: string): DeviceRecord | undefined {
+  record(id: string): rules.DeviceRecord | undefined {
     return this.store.get(id);
   }
 
   /** Null if it is not on the device. A reactive caller is run again when it changes. */
-  async textOf(id: string): Promise<Narrative | null> {
+  async textOf(id: string): Promise<rules.Narrative | null> {
     const record = this.store.get(id);
     return record && record.status !== 'Submitted' ? record : this.submitted.copies.get(id);
   }
 
   /** Adding an id again does nothing, so a repeated tap makes one record. */
-  add(draft: DeviceRecord): Promise<void> {
+  add(draft: rules.DeviceRecord): Promise<void> {
     return this.store.put(draft.id, (stored) => stored ?? draft);
   }
 
-  change(id: string, ...changes: Change[]): Promise<void> {
+  change(id: string, ...changes: rules.Change[]): Promise<void> {
     return this.store.change(id, ...changes);
   }
 
@@ -115,7 +114,7 @@ export class Workspace {
   }
 
   /** Resolves once the record is stored as Queued. Sending goes on behind. */
-  async submit(id: string, plan: Plan): Promise<void> {
+  async submit(id: string, plan: rules.Plan): Promise<void> {
     await this.store.change(id, rules.writePlan(plan), rules.queue);
     void this.outbox.flush();
   }
@@ -147,7 +146,7 @@ export class Workspace {
     }
   }
 
-  private drafts(): DeviceRecord[] {
+  private drafts(): rules.DeviceRecord[] {
     return this.store.records().filter(({ status }) => status === 'Draft');
   }
 }

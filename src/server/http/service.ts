@@ -23,7 +23,7 @@ export interface ServiceParts {
   readonly school: SchoolSignIn;
   readonly clock: Clock;
   readonly appDirectory: string;
-  readonly trustedProxies?: string | undefined;
+  readonly trustedProxies?: string;
 }
 
 export async function createService(parts: ServiceParts): Promise<FastifyInstance> {

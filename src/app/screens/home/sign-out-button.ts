@@ -5,8 +5,6 @@ import { Session } from '../../school/session';
 import { Confirmation } from '../parts/page/confirmation';
 import { counted, tally } from '../parts/words';
 
-const QUESTION = { header: 'Sign out?', decline: 'Stay signed in', accept: 'Sign out' };
-
 @Component({
   selector: 'app-sign-out-button',
   imports: [IonButton],
@@ -34,8 +32,10 @@ export class SignOutButton {
     // It sends and checks behind the warning, whose words follow.
     void this.workspace.refresh();
     const confirmed = await this.confirmation.ask(() => ({
-      ...QUESTION,
+      header: 'Sign out?',
       message: this.warning(),
+      decline: 'Stay signed in',
+      accept: 'Sign out',
       deletesFeedback: this.session.refused() || this.certainLoss() !== '',
     }));
     if (!confirmed) return false;

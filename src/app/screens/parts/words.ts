@@ -1,6 +1,5 @@
 // How the screens put things. A template reaches all of it through one field, `words`.
-import { isLost, LOST, REFUSALS } from '../../../rules';
-import type { DeviceRecord, Domain, Role, Status } from '../../../rules';
+import { DeviceRecord, Domain, isLost, LOST, REFUSALS, Role, Status } from '../../../rules';
 import type { Trouble } from '../../school/trouble';
 
 export { formatDay, formatDayAndTime, formatSpan } from '../../../rules';

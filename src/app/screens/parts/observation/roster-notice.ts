@@ -1,7 +1,6 @@
 import { Component, computed, input } from '@angular/core';
 import type { DeviceRecord } from '../../../../rules';
 import { injectWorkspace } from '../../../records/workspaces';
-import { isolated } from '../words';
 
 /** Says that the school would refuse a Draft, before anyone spends time on it. */
 @Component({
@@ -9,7 +8,9 @@ import { isolated } from '../words';
   template: `
     @if (missing(); as name) {
       <p class="notice bad">
-        <strong>{{ isolated(name) }} is no longer on the school's list</strong>
+        <strong
+          ><bdi>{{ name }}</bdi> is no longer on the school's list</strong
+        >
         This observation cannot be submitted until the programme office restores that entry.
       </p>
     }
@@ -20,7 +21,6 @@ export class RosterNotice {
 
   readonly record = input.required<DeviceRecord>();
 
-  protected readonly isolated = isolated;
   protected readonly missing = computed(() => {
     const record = this.record();
     const rotation = this.rotations()?.find(({ id }) => id === record.rotationId);

@@ -31,9 +31,9 @@ p {
 }
 
 label.row {
+  --tint: transparent;
   margin-bottom: -12px;
   padding-inline: 0;
-  background: none;
 }
 
 :host::backdrop {
@@ -41,7 +41,6 @@ label.row {
 }
 
 button {
-  width: 100%;
   min-height: 48px;
   border-radius: 12px;
   background: none;

@@ -21,11 +21,8 @@ export class Confirmation {
 
   readonly question = computed(() => this.asked()?.read() ?? null);
   private readonly stakes = computed(() => this.question()?.message);
-  /** A tick holds for one question, and only for the loss that its message named. */
-  readonly ticked = linkedSignal({
-    source: () => [this.asked(), this.stakes()],
-    computation: () => false,
-  });
+  /** A tick holds only while the message that it answered is on show. */
+  readonly ticked = linkedSignal({ source: this.stakes, computation: () => false });
 
   constructor() {
     inject(Router).events.subscribe((event) => {
