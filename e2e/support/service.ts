@@ -8,6 +8,14 @@ import { Scratch } from './samples';
 
 export const CLI = 'dist/server/cli.js';
 
+/** Enough for `serve` to start without --demo. Nobody can sign in. */
+export const SCHOOL_SETTINGS = {
+  PUBLIC_URL: 'http://127.0.0.1:8100',
+  OIDC_ISSUER: 'http://127.0.0.1:8101',
+  OIDC_CLIENT_ID: 'feedback',
+  OIDC_CLIENT_SECRET: 'secret',
+};
+
 /** A command's environment in which it is always that day. */
 export const onDay = (day) => ({
   NODE_OPTIONS: `--import=data:text/javascript,Date.now=()=>${Date.parse(`${day}T12:00Z`)}`,

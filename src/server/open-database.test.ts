@@ -28,7 +28,9 @@ test("a newer release's database is refused", () => {
   expect(() => openDatabase(path)).toThrow('was written by a newer release');
 });
 
-test.each(MIGRATIONS.map((_migration, index) => index + 1))('version %i opens whole', (version) => {
+const SAMPLES = [...MIGRATIONS.map((_migration, index) => index + 1), '2-release-1.3'];
+
+test.each(SAMPLES)('version %s opens whole', (version) => {
   const path = join(scratch.path, `released-${version}.sqlite`);
   const released = new Sqlite(path).exec(
     readFileSync(`e2e/released/database-${version}.sql`, 'utf8'),

@@ -2,7 +2,7 @@ import { closeSync, mkdirSync, openSync, statSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { Database } from './database/database';
 import { MIGRATIONS } from './database/migrations';
-import { reapplyRedactions } from './observations/redactions';
+import { syncRedactions } from './observations/redactions';
 import { randomSecret } from './sign-in/secrets';
 import { UserError } from './user-error';
 
@@ -34,7 +34,7 @@ export function openDatabase(path: string): Database {
     database.pragma('application_id = 1');
     database.run('INSERT OR IGNORE INTO signingKey VALUES (1, ?)', randomSecret());
   }
-  reapplyRedactions(database);
+  syncRedactions(database);
   return database;
 }
 

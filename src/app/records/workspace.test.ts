@@ -9,7 +9,7 @@ import { emptyRead, ENCOUNTER, SimulatedDevice } from '../../../e2e/support/simu
 import { progressOf } from '../../rules/progress';
 import { LOST, REFUSALS } from '../../rules/refusals';
 import * as status from '../../rules/status';
-import { reapplyRedactions } from '../../server/observations/redactions';
+import { syncRedactions } from '../../server/observations/redactions';
 import { redact } from '../../server/office/redact';
 
 const RUNS = 1000;
@@ -250,7 +250,7 @@ class Ward {
       const { learnerId } = JSON.parse(document);
       database.prepare('INSERT INTO observations VALUES (?, ?, ?)').run(id, learnerId, document);
     }
-    reapplyRedactions(database);
+    syncRedactions(database);
   }
 
   redact(index) {

@@ -1,10 +1,10 @@
-import { chownSync, copyFileSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { chownSync, copyFileSync, existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
-import { observation } from '../../../e2e/support/samples';
-import { Service } from '../../../e2e/support/service';
+import { observation, WENT_WELL } from '../../../e2e/support/samples';
+import { SCHOOL_SETTINGS, Service } from '../../../e2e/support/service';
 import { openDatabase } from '../open-database';
 import { csvFolder } from '../roster/csv-folder';
 import { importRoster } from '../roster/import-roster';
@@ -13,6 +13,7 @@ import { RosterQueries } from '../roster/roster-queries';
 import { ObservationRecords } from './observation-records';
 
 const NAMES = 'You put Quixley and then Pemberton at ease.';
+const WITHOUT_QUIXLEY = 'You put [removed] and then Pemberton at ease.';
 
 let service, file, id;
 beforeEach(() => {
@@ -72,7 +73,7 @@ test("a trial's file puts nothing into a new database, and still guards its own"
   submit({ id });
   expect(await served()).toEqual([NAMES]);
   trial();
-  expect(await served()).toEqual(['You put [removed] and then Pemberton at ease.']);
+  expect(await served()).toEqual([WITHOUT_QUIXLEY]);
 });
 
 test("the file is its owner's alone, and after sudo still the database's owner's", async () => {
@@ -84,15 +85,113 @@ test("the file is its owner's alone, and after sudo still the database's owner's
   expect(statSync(file)).toMatchObject({ uid, mode: 0o100600 });
 });
 
-test('a file that was removed is whole again after any redaction', async () => {
-  submit();
-  submit();
+describe('a backup from before a redaction brings no name back', () => {
+  let restore;
+  beforeEach(async () => {
+    submit();
+    restore = keep(service.databasePath);
+    await redact('Quixley');
+  });
+  async function expectNameStaysOut() {
+    restore();
+    expect(await served()).toEqual([WITHOUT_QUIXLEY]);
+    expect(service.filesHolding(/Quixley/)).toEqual([]);
+  }
+
+  test.each(['removed', 'put [', '] and', '[removed]'])('after redacting %j', async (words) => {
+    expect((await redact(words)).stderr).toContain('Those words are not in that observation');
+    await expectNameStaysOut();
+  });
+
+  test('after the disk was lost, and a later backup was restored', async () => {
+    await backUp();
+    rmSync(service.env.DATA_DIR, { recursive: true });
+    mkdirSync(service.env.DATA_DIR);
+    copyFileSync(join(service.scratch.path, 'backup.sqlite'), service.databasePath);
+    await service.importRoster();
+    await expectNameStaysOut();
+  });
+
+  test.each([
+    ['export', served],
+    ['backup', backUp],
+    ['serve', async () => (await service.start()).stop()],
+  ])('after the file was removed, and %s has run', async (_name, run) => {
+    Object.assign(service.env, SCHOOL_SETTINGS);
+    rmSync(file);
+    await run();
+    await expectNameStaysOut();
+  });
+
+  test('after a redaction in another database, which stays guarded too', async () => {
+    rmSync(service.databasePath);
+    submit({ wentWell: 'You put Featherstonehaugh at ease.' });
+    const restoreOther = keep(service.databasePath);
+    await redact('Featherstonehaugh');
+    await expectNameStaysOut();
+    restoreOther();
+    expect(await served()).toEqual(['You put [removed] at ease.']);
+  });
+});
+
+test.each([
+  [
+    'an accent that was typed apart',
+    'Zoe\u0308 said that Quixley was calm.',
+    ['Quixley'],
+    'Zoë said that [removed] was calm.',
+  ],
+  [
+    'the word of the marker',
+    'You removed the line from Quixley.',
+    ['Quixley', 'removed'],
+    'You [removed] the line from [removed].',
+  ],
+  [
+    'brackets',
+    'The patient [Quixley] was calm.',
+    ['Quixley', 'patient ['],
+    'The [removed][removed]] was calm.',
+  ],
+])('a restore keeps the redaction of a text with %s', async (_name, wentWell, phrases, left) => {
+  submit({ wentWell });
   const restore = keep(service.databasePath);
-  for ({ id } of await service.exported()) await redact('Quixley');
-  rmSync(file);
-  expect((await redact('Quixley')).stderr).toContain('Earlier redactions are complete');
+  for (const words of phrases) expect((await redact(words)).code).toBe(0);
   restore();
-  expect(await served()).toEqual(Array(2).fill('You put [removed] and then Pemberton at ease.'));
+  expect(await served()).toEqual([left]);
+});
+
+test("an entry that has a box's own words in another order does not replace it", async () => {
+  const [entry] = JSON.parse(readFileSync('e2e/released/redactions-1.json', 'utf8'));
+  mkdirSync(service.env.DATA_DIR);
+  new Sqlite(service.databasePath)
+    .exec(readFileSync('e2e/released/database-2.sql', 'utf8'))
+    .close();
+  writeFileSync(file, JSON.stringify([{ ...entry, wentWell: 'summary[removed]Open' }]));
+  expect(await served()).toEqual([WENT_WELL]);
+});
+
+test('with nothing to change, an opening writes no file, so a full disk still allows reading', async () => {
+  submit();
+  await served();
+  expect(existsSync(file)).toBe(false);
+  await redact('Quixley');
+  // Any write would now fail.
+  mkdirSync(`${file}.part`);
+  expect(await served()).toEqual([WITHOUT_QUIXLEY]);
+  expect((await backUp()).stderr).toBe('');
+});
+
+test('the markers that release 1.3 cut into still guard its backup', async () => {
+  mkdirSync(service.env.DATA_DIR);
+  const released = readFileSync('e2e/released/database-2-release-1.3.sql', 'utf8');
+  new Sqlite(service.databasePath).exec(released).close();
+  expect(await served()).toEqual([WENT_WELL, WENT_WELL]);
+  copyFileSync('e2e/released/redactions-2-release-1.3.json', file);
+  expect(await served()).toEqual([
+    'Open questions first, then a clear summary back to the [[removed]].',
+    'Open questions first, then a clear summary back to [removed]removed].',
+  ]);
 });
 
 test.each([
@@ -154,9 +253,8 @@ describe.each([1, 2])('a file of format %i', (format) => {
     const released = readFileSync('e2e/released/database-2.sql', 'utf8');
     new Sqlite(service.databasePath).exec(released).exec(change).close();
     const restore = keep(service.databasePath);
-    [{ id }] = await service.exported();
     expect(await served()).toEqual(REDACTED);
-    await redact('patient');
+    expect(JSON.parse(readFileSync(file, 'utf8'))).toMatchObject([{ seal: expect.any(String) }]);
     restore();
     expect(await served()).toEqual(REDACTED);
   });
@@ -166,5 +264,6 @@ describe.each([1, 2])('a file of format %i', (format) => {
     await backUp();
     copyFileSync(join(service.scratch.path, 'backup.sqlite'), service.databasePath);
     expect(await served()).toEqual([]);
+    expect(readFileSync(file)).toEqual(readFileSync(`e2e/released/redactions-${format}.json`));
   });
 });

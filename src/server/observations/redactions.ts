@@ -16,52 +16,64 @@ import { redactLike, REMOVED } from './removed-words';
 import { isSealed, sealed } from './seal';
 import { findObservations, storeObservation } from './stored-observations';
 
-function fileOf(database: Database): string {
-  return database.name.replace(/(\.sqlite)?$/, '-redactions.json');
+/**
+ * Applies the file to the database, runs `redact`, and then brings the file up to date. That comes
+ * before the commit, so that the next opening finishes what a crash interrupts.
+ */
+export function syncRedactions(database: Database, redact?: () => void): void {
+  const file = database.name.replace(/(\.sqlite)?$/, '-redactions.json');
+  const key = database.signingKey;
+  // Release 1.2 wrote no seals. A database that was made since has an application id.
+  const isOld = !database.pragma('application_id', { simple: true });
+  const isOwn = (entry: Observation): boolean => (entry.seal ? isSealed(entry, key) : isOld);
+  const apply = (entry: Observation): boolean => {
+    // One that the database lacks goes in too, or its device could send the words again.
+    const [stored = entry] = findObservations(database, 'id = lower(?)', entry.id);
+    return storeObservation(database, redactLike(stored, entry));
+  };
+  // The write lock guards the file too.
+  const sync = database.transaction(() => {
+    const entries = entriesIn(file);
+    const changes = entries.filter(isOwn).map(apply);
+    redact?.();
+    const redacted = findObservations(database, 'instr(document, ?)', REMOVED);
+    const text = JSON.stringify([
+      ...entries.filter((entry) => !isOwn(entry)),
+      ...redacted.map((record) => sealed(record, key)),
+    ]);
+    // A needless write would stop every command on a full disk.
+    if (text !== JSON.stringify(entries)) replaceFile(file, text, statSync(database.name).uid);
+    return changes;
+  });
+  if (sync.immediate().includes(true)) {
+    database.exec('VACUUM');
+    emptyLog(database);
+  }
 }
 
-function recordsIn(file: string): Observation[] {
+function entriesIn(file: string): Observation[] {
+  if (!existsSync(file)) return [];
   try {
-    return v.parse(v.array(Observation), JSON.parse(readFileSync(file, 'utf8')));
+    const entries: unknown = JSON.parse(readFileSync(file, 'utf8'));
+    // Parsing would add the default of any newer field, and then no seal would fit.
+    v.assert(v.array(Observation), entries);
+    return entries;
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
     // A parser's message can quote feedback.
-    const damage = 'it is cut short or damaged. Put back a copy, or remove it and redact again';
+    const damage =
+      'it is cut short or damaged. Put back a copy, or remove it to have it made again';
     throw new UserError(`${file} cannot be read: ${code ? message : damage}.`);
   }
 }
 
-/** Call it before the commit, so that the next opening finishes what a crash interrupts. */
-export function writeRedactions(database: Database): void {
-  const redacted = findObservations(database, 'instr(document, ?)', REMOVED);
-  const records = redacted.map((record) => sealed(record, database.signingKey));
-  const draft = `${fileOf(database)}.part`;
+function replaceFile(file: string, text: string, owner: number): void {
+  const draft = `${file}.part`;
   rmSync(draft, { force: true });
-  writeFileSync(draft, JSON.stringify(records), { flag: 'wx', mode: 0o600, flush: true });
+  writeFileSync(draft, text, { flag: 'wx', mode: 0o600, flush: true });
   // Under sudo the file would be root's, and the service could not read it.
-  if (process.getuid?.() === 0) lchownSync(draft, statSync(database.name).uid, -1);
-  renameSync(draft, fileOf(database));
-}
-
-export function reapplyRedactions(database: Database): void {
-  if (!existsSync(fileOf(database))) return;
-  // Release 1.2 wrote no seals. A database that was made since has an application id.
-  const isOld = !database.pragma('application_id', { simple: true });
-  const isOwn = (record: Observation): boolean =>
-    record.seal ? isSealed(record, database.signingKey) : isOld;
-  const reapply = (record: Observation): boolean => {
-    // One that the database lacks goes in too, or its device could send the words again.
-    const [stored = record] = findObservations(database, 'id = lower(?)', record.id);
-    return storeObservation(database, redactLike(stored, record));
-  };
-  // The write lock guards the file too.
-  const reapplyAll = database.transaction(() =>
-    recordsIn(fileOf(database)).filter(isOwn).map(reapply),
-  );
-  if (reapplyAll.immediate().includes(true)) {
-    database.exec('VACUUM');
-    emptyLog(database);
-  }
+  if (process.getuid?.() === 0) lchownSync(draft, owner, -1);
+  renameSync(draft, file);
 }
 
 /** False if another connection still needs the write-ahead log. */

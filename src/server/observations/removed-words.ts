@@ -1,6 +1,8 @@
 import { DOMAINS, Observation } from '../../rules';
 
 export const REMOVED = '[removed]';
+/** Also one that release 1.3 cut into, such as "[[removed]]". */
+const MARKER = /(?:[[\]]|removed){3,}/;
 const BOXES = ['wentWell', 'toImprove', 'actionPlan', ...DOMAINS];
 
 export function rewriteBoxes(
@@ -23,7 +25,7 @@ export function redactLike(record: Observation, copy: Observation): Observation 
 
 function isCutFrom(whole: string, cut: string): boolean {
   let position = 0;
-  for (const kept of cut.split(REMOVED)) {
+  for (const kept of cut.split(MARKER)) {
     const start = whole.indexOf(kept, position);
     if (start < 0) return false;
     position = start + kept.length;

@@ -3,7 +3,7 @@ import { extname, resolve } from 'node:path';
 import { createInterface } from 'node:readline/promises';
 import { text } from 'node:stream/consumers';
 import { Database } from '../database/database';
-import { reapplyRedactions } from '../observations/redactions';
+import { syncRedactions } from '../observations/redactions';
 import { describeDatabase, existingDatabase, openDatabase } from '../open-database';
 import { describeChanges } from '../roster/changes';
 import { csvFolder } from '../roster/csv-folder';
@@ -48,7 +48,7 @@ export async function backupCommand(path: string, file: string): Promise<void> {
   // Opened without migrating, so that a backup before an upgrade still suits the old release.
   const database = new Database(existingDatabase(path));
   try {
-    reapplyRedactions(database);
+    syncRedactions(database);
   } catch (error) {
     console.error(`Warning: this backup may hold redacted words. ${(error as Error).message}`);
   }

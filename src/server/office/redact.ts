@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Observation } from '../../rules';
 import type { Database } from '../database/database';
-import { emptyLog, writeRedactions } from '../observations/redactions';
+import { emptyLog, syncRedactions } from '../observations/redactions';
 import { REMOVED, rewriteBoxes } from '../observations/removed-words';
 import { findObservations, storeObservation } from '../observations/stored-observations';
 import { UserError } from '../user-error';
@@ -15,15 +15,15 @@ export function redact(database: Database, id: string, words: string): number {
   const split = splitterAt(words);
   let count = 0;
   const withoutWords = (text: string): string => {
-    const parts = split(text);
-    count += parts.length - 1;
-    return parts.length > 1 ? parts.join(REMOVED) : text;
+    // A match must not cut into an earlier marker.
+    const stretches = text.split(REMOVED);
+    const parts = stretches.flatMap(split);
+    count += parts.length - stretches.length;
+    return parts.length > stretches.length ? parts.join(REMOVED) : text;
   };
-  const rewrite = database.transaction(() => {
+  syncRedactions(database, () => {
     storeObservation(database, rewriteBoxes(observationWithId(database, id), withoutWords));
-    writeRedactions(database);
   });
-  rewrite.immediate();
   return count;
 }
 
