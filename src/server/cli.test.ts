@@ -4,17 +4,10 @@ import { version } from '../../package.json';
 import { afterEach, describe, expect, test } from 'vitest';
 import { ApiClient } from '../../e2e/support/api-client';
 import { classmates, observation, withoutRow } from '../../e2e/support/samples';
-import { onDay, Service } from '../../e2e/support/service';
+import { onDay, SCHOOL_SETTINGS, Service } from '../../e2e/support/service';
 
 let service;
 afterEach(() => service.dispose());
-
-const SCHOOL = {
-  PUBLIC_URL: 'http://127.0.0.1:8100',
-  OIDC_ISSUER: 'http://127.0.0.1:8101',
-  OIDC_CLIENT_ID: 'feedback',
-  OIDC_CLIENT_SECRET: 'secret',
-};
 
 describe('the command line', () => {
   test('--help explains each command', async () => {
@@ -34,10 +27,18 @@ describe('the command line', () => {
 
   test.each([
     [['serve'], {}, 'Set PUBLIC_URL, OIDC_ISSUER, OIDC_CLIENT_ID, OIDC_CLIENT_SECRET.'],
-    [['serve'], { ...SCHOOL, OIDC_CLIENT_SECRET: '' }, 'Set OIDC_CLIENT_SECRET.'],
-    [['serve'], { ...SCHOOL, OIDC_ISSUER: 'school' }, 'OIDC_ISSUER must be an https:// address'],
-    [['serve'], { ...SCHOOL, PUBLIC_URL: 'https://localhost/app' }, 'PUBLIC_URL must have no path'],
-    [['serve'], { ...SCHOOL, TRUST_PROXY: 'true' }, 'TRUST_PROXY must list IP addresses'],
+    [['serve'], { ...SCHOOL_SETTINGS, OIDC_CLIENT_SECRET: '' }, 'Set OIDC_CLIENT_SECRET.'],
+    [
+      ['serve'],
+      { ...SCHOOL_SETTINGS, OIDC_ISSUER: 'school' },
+      'OIDC_ISSUER must be an https:// address',
+    ],
+    [
+      ['serve'],
+      { ...SCHOOL_SETTINGS, PUBLIC_URL: 'https://localhost/app' },
+      'PUBLIC_URL must have no path',
+    ],
+    [['serve'], { ...SCHOOL_SETTINGS, TRUST_PROXY: 'true' }, 'TRUST_PROXY must list IP addresses'],
     [['serve'], { PORT: 'eighty' }, 'PORT must be a number from 0 to 65535, not "eighty".'],
     [['export'], {}, 'There is no database at'],
     [['backup', 'copy.sqlite'], {}, 'There is no database at'],
@@ -78,7 +79,7 @@ describe('the command line', () => {
   });
 
   test('the demo keeps to its own address and database, and its token is worthless elsewhere', async () => {
-    service = await new Service({ env: { ...SCHOOL, HOST: '127.0.0.2' } }).start();
+    service = await new Service({ env: { ...SCHOOL_SETTINGS, HOST: '127.0.0.2' } }).start();
     expect(service.url).toMatch(/^http:\/\/127\.0\.0\.1:/);
     const { token } = await service.as('s1001');
     await service.stop();
@@ -201,6 +202,29 @@ describe('import, while the service runs', () => {
       'Warning: s1001 (Maya Lindqvist) is no longer on med-1, so 2 observations there will not show in Progress or on Home\n',
     );
     expect((await service.run('import', folder)).stderr).toBe('');
+  });
+
+  describe("at a year's end", () => {
+    const leaves = { 'learners.csv': withoutRow('s1001') };
+    const losesBlock = { 'learners.csv': (text) => text.replace('med-1 paed-1', 'paed-1') };
+    const closed = { 'rotations.csv': (text) => text.replace('5,true', '5,false') };
+    const renamed = (text) => text.replaceAll('med-1', 'med-2028');
+    const files = ['rotations', 'encounter-types', 'observers', 'learners'];
+    const retired = Object.fromEntries(files.map((name) => [`${name}.csv`, renamed]));
+
+    test.each([
+      ['a retired block', '2027-01-12', retired, 0],
+      ["a leaver's closed block", '2027-02-26', { ...leaves, ...closed }, 0],
+      ["a leaver's block that is past its dates", '2027-02-27', leaves, 0],
+      ["a leaver's block on its last day", '2027-02-26', leaves, 1],
+      ['the ended block of a learner who stays', '2027-07-01', { ...losesBlock, ...closed }, 1],
+    ])('%s, on %s', async (_name, day, edits, warnings) => {
+      service = await new Service().start();
+      await (await service.as('s1001')).call('/observations', observation());
+      Object.assign(service.env, onDay(day));
+      const { code, stderr } = await service.run('import', service.scratch.roster(edits));
+      expect([code, stderr.split('is no longer on med-1').length - 1]).toEqual([0, warnings]);
+    });
   });
 
   test('stops before it retires most of a class, until --force', async () => {

@@ -11,10 +11,9 @@ const YES = ['true', 'yes', 'y', 't', '1', 'wahr'];
 const NO = ['false', 'no', 'n', 'f', '0', 'falsch'];
 export const LIST_SEPARATOR = /[\s,;]+/;
 const ROUNDED = /\dE\+\d/i;
-/** 20,271,234, 20.271.234 or 20271234.00. A code such as 1.0 or 2.100 is left alone. */
-const AMOUNT = /^\P{L}*(\d,\d{3}|([. ]\d{3}){2}|[.,]00+|\d{4}\.0)$/u;
 const FORMULA_ERROR = /^#(N\/A|NV|[\p{Lu}/0]+[!?])$/u;
-const DATE_CELL = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
+/** A long id makes a year of six digits, or a date that a spreadsheet can only show as ###. */
+const DATE_CELL = /^(\W?\d+-\d\d-\d\dT[\d:.]+Z|###+)$/;
 
 export const RETYPE_AS_TEXT = 'format the column as Text and enter the ids again';
 
@@ -28,7 +27,7 @@ export const textOrEmpty: Cell<string> = v.pipe(
   ),
 );
 
-export const text: Cell<string> = v.pipe(textOrEmpty, v.nonEmpty('is empty'));
+export const text: Cell<string> = v.pipe(textOrEmpty, v.nonEmpty());
 
 /** A lookup of a blank cell gives 0. */
 export const personName: Cell<string> = v.pipe(text, v.regex(/\p{L}/u, 'has no letters'));
@@ -36,7 +35,6 @@ export const personName: Cell<string> = v.pipe(text, v.regex(/\p{L}/u, 'has no l
 export const id: Cell<string> = v.pipe(
   text,
   v.check((id) => !ROUNDED.test(id), `is a long id that a spreadsheet rounded; ${RETYPE_AS_TEXT}`),
-  v.check((id) => !AMOUNT.test(id), `is formatted as an amount; ${RETYPE_AS_TEXT}`),
 );
 
 export const rotationId: Cell<string> = v.pipe(

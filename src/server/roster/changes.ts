@@ -2,7 +2,7 @@ import type { Roster } from './read-roster';
 import { tidy } from './sheet';
 
 export type TableName = keyof Roster;
-export type StoredRow = Record<string, string | number> & { id: string };
+export type StoredRow = Record<string, string | number> & { id: string; surname?: string };
 /** Every row of the database's roster by its id, retired ones too. */
 export type Snapshot = Record<TableName, Map<string, StoredRow>>;
 export type TableChanges = Record<'added' | 'changed' | 'retired', string[]>;

@@ -151,6 +151,16 @@ describe('a surname that the full name does not hold', () => {
     expect(load(married).observers.changed).toEqual([]);
   });
 
+  test('does not stop again when only the blocks change, but does for another surname', () => {
+    const berg = (surname, blocks) => ({
+      'observers.csv': (text) => `${text}new,"Berg, Pieter van den",${surname},other,${blocks}`,
+    });
+    expect(() => load(berg('van den Berg', 'med-1'))).toThrow('Check its surname');
+    load(berg('van den Berg', 'med-1'), true);
+    expect(load(berg('van den Berg', 'surg-1')).observers.changed).toEqual(['new']);
+    expect(() => load(berg('Okafor', 'surg-1'))).toThrow('Check its surname');
+  });
+
   test('stops a column that was sorted alone', () => {
     const swap = (text) => text.replace(',Okafor,', ',Chen,').replace('Chen,Chen', 'Chen,Okafor');
     expect(() => load({ 'observers.csv': swap })).toThrow(/type Chen.*\n.*type Okafor/);
@@ -175,6 +185,72 @@ describe('a surname that the full name does not hold', () => {
   ])('is not %s with %s', (fullName, surname) => {
     expect(load(named(fullName, surname)).observers.added).toContain('new');
   });
+});
+
+describe('an id or name that looks damaged', () => {
+  const GARBLED = "looks garbled by a CSV file's encoding. Enter it again, and save as CSV UTF-8.";
+  const withRow = (file, row) => (blocks) => ({ [file]: (text) => text + row(blocks) });
+  const observer = (name) =>
+    withRow('observers.csv', (blocks) => `new,${name},${name.split(' ').at(-1)},other,${blocks}`);
+  const learner = (id, name = 'Jo Bond') =>
+    withRow('learners.csv', (blocks) => `"${id}",${name},3,${blocks}`);
+
+  test.each([
+    ...['Anna Wi?niewska', 'Jan MÃ¼ller', 'Ana GarcÃ\u00ada', 'Pat Oâ€™Neil', 'Ivo DvoÅ™ak'].map(
+      (name) => [`Observers: id "new" (${name.replace('\u00ad', '')}) ${GARBLED}`, observer(name)],
+    ),
+    [`Learners: id "s9" (Zo? Bond) ${GARBLED}`, learner('s9', 'Zo? Bond')],
+    [`Learners: id "m?ller" (Jo Bond) ${GARBLED}`, learner('m?ller')],
+    [
+      `Encounter types: id "new" (AufklÃ¤rung) ${GARBLED}`,
+      withRow('encounter-types.csv', (blocks) => `new,${blocks},AufklÃ¤rung,other`),
+    ],
+    ...['ann@example.edu;', 'mailto:bo@example.edu', 'Cy <cy@example.edu>', 'di@example.edu.'].map(
+      (id) => [
+        `Learners: id "${id.toLowerCase()}" holds more than an email address. Give the address alone.`,
+        learner(id),
+      ],
+    ),
+    ...['123 456 789', '12.345.678', '20,271,234', '20271234.00', '20271234.0'].map((id) => [
+      `Learners: id "${id}" is formatted as an amount; format the column as Text and enter the ids again.`,
+      learner(id),
+    ]),
+  ])('stops the import once: %s', (message, on) => {
+    load({});
+    expect(() => load(on('med-1'))).toThrow(message);
+    expect(() => load(on('med-1'))).toThrow('import again with --force');
+    load(on('med-1'), true);
+    // Other blocks, a year away and a return.
+    const counts = [on('surg-1'), {}, on('med-1')].map(
+      (edits) => Object.values(load(edits)).flatMap(Object.values).flat().length,
+    );
+    expect(counts).toEqual([1, 1, 1]);
+  });
+
+  test('stops when a stored name turns so, and retires nobody', () => {
+    load(observer('Anna Wiśniewska')('med-1'));
+    expect(() => load(observer('Anna Wi?niewska')('med-1'))).toThrow(GARBLED);
+    load(learner('ann@example.edu')('med-1'));
+    expect(() => load(learner('ann@example.edu;')('med-1'))).toThrow('--force');
+    expect(new RosterQueries(database).learner('ann@example.edu')).toBeDefined();
+  });
+
+  test.each([
+    'Åsa Ångström',
+    'Ângela Conceição',
+    'JOÃO GALVÃO',
+    'Älva Mäkelä',
+    'Lê Châu',
+    'Â. Costa',
+    'Aoife O’Neil',
+  ])('is not the name %s', (name) =>
+    expect(load(observer(name)('med-1')).observers.added).toContain('new'),
+  );
+
+  test.each(["o'neil+med@example.edu", 'urn:school:456', 'Jo Bond', '2.100'])(
+    'is not the id %s',
+    (id) => expect(load(learner(id)('med-1')).learners.added).toContain(id),
+  );
 });
 
 test('cutting most observers needs force', () => {

@@ -31,7 +31,7 @@ export function shownLines({ rows, cells, merges = [] }: Sheet): Line[] {
 function textOf(value: CellValue, cell?: Cell): string {
   if (value === null) return cell?.formula === undefined ? '' : UNCALCULATED;
   // In full, which tells it from an id that only looks like a date.
-  if (value instanceof Date) return value.toJSON() ?? '#NUM!';
+  if (value instanceof Date) return value.toJSON() ?? '###';
   // A spreadsheet keeps fifteen digits, so a longer id has been rounded and must show it.
   if (typeof value === 'number' && value >= 1e15) return value.toExponential();
   const pattern = cell?.style?.numFmt ?? 'General';

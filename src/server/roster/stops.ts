@@ -19,9 +19,14 @@ export interface Import {
   readonly changes: RosterChanges;
 }
 
-const PEOPLE = ['observers', 'learners'] as const;
 const USUAL_DEPARTURES = 10;
 const USUAL_SHARE_OF_ACTIVE = 1 / 5;
+/** Excel's plain CSV saves ś as ?, and UTF-8 that is opened as Western text turns ü into Ã¼. */
+const GARBLED = /\?|[ÂÃÄÅâ][^\p{L} -~]|\p{Ll}Ã/u;
+/** 20,271,234, 20.271.234 or 20271234.00. A code such as 1.0 or 2.100 is left alone. */
+const AMOUNT = /^\P{L}*(\d,\d{3}|([. ]\d{3}){2}|[.,]00+|\d{4}\.0)$/u;
+/** What comes along from a mail program: "mailto:", a name, brackets or a separator. */
+const BESIDE_ADDRESS = /[ ,:;<>]|\W$/;
 
 export function refuseUnusableIds({ before, after, changes }: Import): void {
   const withSlash = changes.rotations.added.filter(
@@ -43,10 +48,10 @@ export function refuseUnusableIds({ before, after, changes }: Import): void {
 
 export function stopIfDoubtful(proposed: Import): void {
   const doubts = [
-    ...PEOPLE.flatMap((table) => massRetirement(proposed, table)),
+    ...massRetirement(proposed, 'observers'),
+    ...massRetirement(proposed, 'learners'),
     ...TABLES.flatMap((table) => reformattedIds(proposed, table)),
-    ...PEOPLE.flatMap((table) => reusedIds(proposed, table)),
-    ...strangeSurnames(proposed),
+    ...TABLES.flatMap((table) => doubtfulRows(proposed, table)),
   ];
   if (doubts.length === 0) return;
   const summary = [
@@ -84,23 +89,35 @@ function reformattedIds({ before, after, changes }: Import, table: TableName): s
   });
 }
 
-function reusedIds({ before, after, changes }: Import, table: TableName): string[] {
-  return [...changes[table].changed, ...changes[table].added].flatMap((id) => {
-    const was = nameOf(before[table].get(id));
-    const now = nameOf(after[table].get(id));
-    // A learner who has returned after a restore goes by their id.
-    if (!was || was === id || couldBeOnePerson(was, now)) return [];
-    return `${LABELS[table]}: id "${tidy(id)}" was ${was} and would be ${now}. Give another person a new id.`;
-  });
+function doubtfulRows({ before, after }: Import, table: TableName): string[] {
+  return [...after[table].values()].flatMap((row) =>
+    [...doubtsAbout(row, before[table].get(row.id))].map(
+      (doubt) => `${LABELS[table]}: id "${tidy(row.id)}" ${doubt}.`,
+    ),
+  );
 }
 
-function strangeSurnames({ after, changes }: Import): string[] {
-  return [...changes.observers.changed, ...changes.observers.added].flatMap((id) => {
-    const row = after.observers.get(id);
-    const names = { fullName: nameOf(row), surname: String(row?.['surname']) };
-    if (showsSurname(names)) return [];
-    return `Observers: id "${tidy(id)}" would show as ${names.fullName} but have to type ${names.surname}. Check its surname.`;
-  });
+/** Only what is new or has changed is doubted, so what was forced once does not stop it again. */
+function* doubtsAbout(row: StoredRow, stored?: StoredRow): Generator<string> {
+  const { id, surname } = row;
+  const was = nameOf(stored);
+  const fullName = nameOf(row);
+  if (fullName === was && surname === stored?.surname) return;
+
+  if (!stored && AMOUNT.test(id)) yield `is formatted as an amount; ${RETYPE_AS_TEXT}`;
+  if (!stored && id.includes('@') && BESIDE_ADDRESS.test(id)) {
+    yield 'holds more than an email address. Give the address alone';
+  }
+  if ((!stored && GARBLED.test(id)) || (fullName !== was && GARBLED.test(fullName))) {
+    yield `(${fullName}) looks garbled by a CSV file's encoding. Enter it again, and save as CSV UTF-8`;
+  }
+  // A rotation may take any name. A learner who has returned after a restore goes by their id.
+  if (!row['name'] && was && was !== id && !couldBeOnePerson(was, fullName)) {
+    yield `was ${was} and would be ${fullName}. Give another person a new id`;
+  }
+  if (surname && !showsSurname({ fullName, surname })) {
+    yield `would show as ${fullName} but have to type ${surname}. Check its surname`;
+  }
 }
 
 function nameOf(row?: StoredRow): string {

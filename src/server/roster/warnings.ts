@@ -25,14 +25,15 @@ const LEARNERS_STUCK = `
   GROUP BY rotationId, lower(fullName), role
   HAVING count(*) > 1 AND max(id IN (SELECT value FROM json_each(@ids)))`;
 
+/** A year's end retires blocks, and leavers whose blocks have ended. That is no slip. */
 const COUNTS_HIDDEN = `
   SELECT format('%s (%s) is no longer on %s, so %d %s there will not show in Progress or on Home',
-    l.id, displayName, document ->> 'rotationId',
-    count(*), iif(count(*) = 1, 'observation', 'observations'))
+    l.id, displayName, r.id, count(*), iif(count(*) = 1, 'observation', 'observations'))
   FROM learners l JOIN observations ON learnerId = l.id
-  WHERE l.id IN (SELECT value FROM json_each(@ids))
-    AND (retired OR document ->> 'rotationId' NOT IN (SELECT value FROM json_each(l.rotationIds)))
-  GROUP BY l.id, document ->> 'rotationId'`;
+  JOIN rotations r ON r.id = document ->> 'rotationId'
+  WHERE l.id IN (SELECT value FROM json_each(@ids)) AND NOT r.retired
+    AND iif(l.retired, active AND endDate >= @today, r.id NOT IN (SELECT value FROM json_each(rotationIds)))
+  GROUP BY l.id, r.id`;
 
 /** What an import may do, but would leave a learner stuck or guessing. */
 export function rosterWarnings(
