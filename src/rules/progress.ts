@@ -1,7 +1,7 @@
 import type { Summary } from './observation';
 import type { Rotation } from './roster';
 
-export interface RotationProgress {
+interface RotationProgress {
   readonly rotationId: string;
   readonly completed: number;
   readonly required: number;

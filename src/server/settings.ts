@@ -13,7 +13,7 @@ export interface SchoolSettings {
   readonly scope: string;
 }
 
-export interface ListenSettings {
+interface ListenSettings {
   readonly host: string;
   readonly port: number;
   readonly trustedProxies: string | undefined;

@@ -18,7 +18,7 @@ import { signInRoutes } from './sign-in-routes';
 
 const CLOSING_GRACE_MS = 5000;
 
-export interface ServiceParts {
+interface ServiceParts {
   readonly database: Database;
   readonly school: SchoolSignIn;
   readonly clock: Clock;

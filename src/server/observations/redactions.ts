@@ -54,7 +54,7 @@ export function syncRedactions(database: Database, redact?: () => void): void {
 function entriesIn(file: string): Observation[] {
   if (!existsSync(file)) return [];
   try {
-    const entries: unknown = JSON.parse(readFileSync(file, 'utf8'));
+    const entries = JSON.parse(readFileSync(file, 'utf8')) as Observation[];
     // Parsing would add the default of any newer field, and then no seal would fit.
     v.assert(v.array(Observation), entries);
     return entries;

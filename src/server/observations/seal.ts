@@ -1,5 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { DOMAINS, Observation } from '../../rules';
+import { DOMAINS, Observation, Summary } from '../../rules';
 
 /** The device changes these when it queues a record again. */
 const NOT_SEALED = ['status', 'serverError', 'seal'];
@@ -9,7 +9,7 @@ const SEALED = [...Object.keys(Observation.entries), ...DOMAINS]
   .sort();
 
 /** The service's word that it accepted exactly this. Every backup holds the key. */
-function sealOf(record: Observation, key: string): string {
+function sealOf(record: Summary, key: string): string {
   return createHmac('sha256', key).update(JSON.stringify(record, SEALED)).digest('base64url');
 }
 
@@ -17,7 +17,8 @@ export function sealed(record: Observation, key: string): Observation {
   return { ...record, seal: sealOf(record, key) };
 }
 
-export function isSealed(record: Observation, key: string): boolean {
+/** Takes a record as it was written, which may be before a field was added. */
+export function isSealed(record: Summary, key: string): boolean {
   if (!record.seal) return false;
   const given = Buffer.from(record.seal);
   const expected = Buffer.from(sealOf(record, key));

@@ -1,7 +1,7 @@
 import { computed, inject, Injectable, linkedSignal, signal } from '@angular/core';
 import { NavigationStart, Router } from '@angular/router';
 
-export interface Question {
+interface Question {
   readonly header: string;
   readonly message: string;
   /** The safe answer: it comes first, has the focus, and is what Escape gives. */
