@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { connect } from 'node:net';
-import { json } from 'node:stream/consumers';
+import { json, text } from 'node:stream/consumers';
 import { afterEach, expect, test } from 'vitest';
 import { ApiClient, signInRequest } from '../../../e2e/support/api-client';
 import { listen } from '../../../e2e/support/loopback';
@@ -50,6 +50,18 @@ test('SIGTERM lets a submit finish, and a silent connection does not hold the ex
   await expectQuietExit(closed);
   await expect.poll(() => silent.closed).toBe(true);
   expect(await service.exported()).toMatchObject([{ id: record.id }]);
+});
+
+test('a new request on a connection that is still open gets 503', async () => {
+  service = await new Service().start();
+  const open = connect(new URL(service.url).port, '127.0.0.1');
+  // Begun, since an idle connection is closed at once.
+  await new Promise((sent) => open.write('GET /auth/ping HTTP/1.1\r\n', sent));
+  await service.as('s1001');
+  const { closed } = await beginClosing();
+  open.write('Host: localhost\r\n\r\n');
+  expect(await text(open)).toMatch(/^HTTP\/1.1 503 /);
+  await expectQuietExit(closed);
 });
 
 test('a request whose body never comes is cut', async () => {
