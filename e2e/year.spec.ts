@@ -242,6 +242,10 @@ test.describe('on an iPhone', () => {
     const search = page.getByRole('searchbox');
     await search.fill('oka');
     await expect(page.locator('.searchbar-clear-button')).toBeVisible();
+    // Chromium, unlike WebKit, draws no icon under Ionic's `appearance: none`.
+    await page.addStyleTag({
+      content: '::-webkit-search-cancel-button { appearance: auto !important }',
+    });
     // The browser's icon cannot be queried, but a tap on it would empty the box.
     await page.addStyleTag({ content: '.searchbar-clear-button { visibility: hidden }' });
     const { width, height } = await search.boundingBox();
